@@ -45,3 +45,7 @@ export const DEFAULT_SETTINGS: Settings = {
   lens: 'wide',
   firstRunCompleted: false,
 };
+
+/** The settings that are chosen from a list on their own screen. */
+export type ChoiceSettingName =
+  'prerollSeconds' | 'prerollOutput' | 'clipResolution' | 'slowestShutterS' | 'precisionM';

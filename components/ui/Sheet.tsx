@@ -1,0 +1,73 @@
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppearanceContext } from './appearance';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import tw from './tw';
+
+type SheetProps = {
+  title: string;
+  isOpen: boolean;
+  /** Called for every dismissal by the user: the Close button, a drag, the backdrop and Android's back button. */
+  onClose: () => void;
+  /** Replaces the Close button, for example with a confirm button. */
+  headerAction?: ReactNode;
+  children: ReactNode;
+};
+
+/** The base of every sheet. It fits its content, scrolls when that is too tall, and mounts it only while shown. */
+export default function Sheet({ title, isOpen, onClose, headerAction, children }: SheetProps): ReactNode {
+  const sheetRef = useRef<TrueSheet>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const insets = useSafeAreaInsets();
+  // Stays true during the closing animation.
+  const [isPresented, setIsPresented] = useState(false);
+
+  useEffect(() => {
+    if (isPresented && !isOpen) void sheetRef.current?.dismiss();
+  }, [isOpen, isPresented]);
+
+  function handleDismissal(): void {
+    setIsPresented(false);
+    if (isOpen) onClose();
+  }
+
+  if (!isOpen && !isPresented) return null;
+
+  return (
+    <AppearanceContext value="light">
+      <TrueSheet
+        ref={sheetRef}
+        detents={['auto']}
+        initialDetentIndex={0}
+        scrollableRef={scrollViewRef}
+        insetAdjustment="never"
+        backgroundColor={tw.color('gray-50')}
+        cornerRadius={28}
+        grabber={false}
+        onWillPresent={() => setIsPresented(true)}
+        onDidDismiss={handleDismissal}
+        header={
+          <View style={tw`flex-row items-center gap-2 pb-1 pl-5.5 pr-3.5 pt-4`}>
+            <AppText role="heading" style={tw`flex-1 text-xl font-bold`}>
+              {title}
+            </AppText>
+            {headerAction ?? <IconButton label="Close" icon="close" onPress={onClose} />}
+          </View>
+        }
+      >
+        <ScrollView
+          ref={scrollViewRef}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[tw`gap-3 px-4 pt-1`, { paddingBottom: insets.bottom + 16 }]}
+        >
+          {children}
+        </ScrollView>
+      </TrueSheet>
+    </AppearanceContext>
+  );
+}

@@ -1,0 +1,7 @@
+import { create } from 'twrnc';
+
+import tailwindConfig from '@/tailwind.config';
+
+const tw = create(tailwindConfig);
+
+export default tw;

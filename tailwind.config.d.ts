@@ -1,0 +1,4 @@
+import type { TwConfig } from 'twrnc';
+
+declare const config: TwConfig;
+export default config;
