@@ -1,0 +1,16 @@
+export const SENSITIVITY_LEVELS = [1, 2, 3, 4, 5] as const;
+export type Sensitivity = (typeof SENSITIVITY_LEVELS)[number];
+
+export type TriggerThresholds = {
+  /** The fraction of the zone that must differ from the background. */
+  minAreaFraction: number;
+  minConfidence: number;
+};
+
+export const THRESHOLDS_BY_SENSITIVITY: Record<Sensitivity, TriggerThresholds> = {
+  1: { minAreaFraction: 0.08, minConfidence: 0.6 },
+  2: { minAreaFraction: 0.04, minConfidence: 0.5 },
+  3: { minAreaFraction: 0.02, minConfidence: 0.4 },
+  4: { minAreaFraction: 0.01, minConfidence: 0.3 },
+  5: { minAreaFraction: 0.005, minConfidence: 0.2 },
+};
