@@ -6,4 +6,5 @@ export type KeyValueStore = {
   setItem: (key: string, value: string) => Promise<void>;
   multiSet: (entries: [key: string, value: string][]) => Promise<void>;
   removeItem: (key: string) => Promise<void>;
+  multiRemove: (keys: readonly string[]) => Promise<void>;
 };

@@ -1,0 +1,12 @@
+import type { FilePath } from './fileSystem';
+
+/** Length in pixels of a thumbnail's longer side. */
+export const THUMBNAIL_SIZE = 480;
+export const THUMBNAIL_JPEG_QUALITY = 0.8;
+
+export type ThumbnailRequest = { kind: 'photo' | 'clip'; sourcePath: FilePath; targetPath: FilePath };
+
+export type ThumbnailGenerator = {
+  /** Writes an upright JPEG of a photo, or of a clip's first frame. */
+  writeThumbnail: (request: ThumbnailRequest) => Promise<void>;
+};
