@@ -1,6 +1,7 @@
 import type { Circle } from '@/lib/geometry/circle';
 import { containsPoint, type Point } from '@/lib/geometry/rect';
 
+import { MIN_RADIUS } from './editCircle';
 import { fitCircle, type PixelCircle } from './fitCircle';
 import { castRays, findRimPoints, getRayPoint, RAY_DIRECTIONS, type Ray } from './rimRays';
 import type { CircleSearchImage } from './sampleCircleSearch';
@@ -15,7 +16,6 @@ const MIN_CONTRAST_LEVELS = 10;
 const THRESHOLD_RATIOS = [0.02, 0.1, 0.3];
 const MIN_THRESHOLD_LEVELS = 3;
 
-const MIN_RADIUS = 0.15;
 const MIN_INLIER_COUNT = 14;
 /** The share of the rim inside the frame that must show as an edge. */
 const MIN_RIM_SUPPORT = 0.5;

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
+import Svg from 'react-native-svg';
+
+import { HANDLE_DIRECTIONS } from '@/lib/eyepiece/editCircle';
+import type { Circle } from '@/lib/geometry/circle';
+import type { Size } from '@/lib/geometry/rect';
+
+import AnimatedCircle from './AnimatedCircle';
+import RingHandle from './RingHandle';
+
+type EditableRingProps = { ring: SharedValue<Circle>; isDashed: boolean; previewSize: Size };
+
+export default function EditableRing({ ring, isDashed, previewSize }: EditableRingProps): ReactNode {
+  const outlineProps = useAnimatedProps(() => ({ ...ring.get() }));
+  const lineProps = useAnimatedProps(() => ({ ...ring.get() }));
+
+  return (
+    <Svg width={previewSize.width} height={previewSize.height}>
+      <AnimatedCircle animatedProps={outlineProps} fill="none" stroke="black" strokeOpacity={0.45} strokeWidth={5} />
+      <AnimatedCircle
+        animatedProps={lineProps}
+        fill="none"
+        stroke="white"
+        strokeWidth={2.5}
+        strokeDasharray={isDashed ? [10, 8] : undefined}
+      />
+      {HANDLE_DIRECTIONS.map((direction, index) => (
+        <RingHandle key={index} ring={ring} direction={direction} />
+      ))}
+    </Svg>
+  );
+}
