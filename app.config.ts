@@ -40,6 +40,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // PowerManager's thermal status requires Android 10.
+    ['expo-build-properties', { android: { minSdkVersion: 29 } }],
     ['expo-splash-screen', { image: './assets/images/splash-icon.png', imageWidth: 128, backgroundColor: '#000000' }],
     [
       'expo-location',
@@ -60,6 +62,7 @@ const config: ExpoConfig = {
       },
     ],
     ['./plugins/withAsyncStorageSize', { sizeMb: 512 }],
+    './plugins/withInputDeviceChanges',
     './plugins/withoutDeviceTransfer',
     './plugins/withoutReleaseInternet',
     ...watchPlugins,

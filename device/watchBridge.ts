@@ -6,8 +6,8 @@ import { createUnsubscribe } from './createUnsubscribe';
 export const watchBridge: WatchBridge = {
   getConnection: () => watchBridgeModule.getConnection(),
   addConnectionChangeListener: (listener) =>
-    createUnsubscribe(watchBridgeModule.addListener('onConnectionChange', () => listener())),
+    createUnsubscribe(watchBridgeModule.addListener('onWatchConnectionChange', () => listener())),
   sendMessage: (text) => watchBridgeModule.sendMessage(text),
   addMessageListener: (listener) =>
-    createUnsubscribe(watchBridgeModule.addListener('onMessage', (event) => listener(event.text))),
+    createUnsubscribe(watchBridgeModule.addListener('onWatchMessage', (event) => listener(event.text))),
 };
