@@ -75,7 +75,7 @@ export async function createBrowserFileSystem(): Promise<BrowserFileSystem> {
       [...files.keys()].filter((path) => path.startsWith(`${directoryName}/`)).map((path) => path.split('/')[1]),
     async getFileInfo(path) {
       const file = files.get(path);
-      return file ? { sizeBytes: file.size, modifiedAtMs: file.lastModified } : null;
+      return file ? { sizeBytes: file.size } : null;
     },
     readFile: async (path) => new Uint8Array(await getFile(path).arrayBuffer()),
     writeFile: saveContent,

@@ -1,5 +1,5 @@
 import type { FileSystem } from '@/lib/services/fileSystem';
-import { THUMBNAIL_JPEG_QUALITY, THUMBNAIL_SIZE, type ThumbnailGenerator } from '@/lib/services/thumbnailGenerator';
+import { THUMBNAIL_JPEG_QUALITY, THUMBNAIL_WIDTH, type ThumbnailGenerator } from '@/lib/services/thumbnailGenerator';
 
 async function decodePhoto(uri: string): Promise<ImageBitmap> {
   const response = await fetch(uri);
@@ -22,8 +22,7 @@ export function createBrowserThumbnailGenerator(fileSystem: FileSystem): Thumbna
     async writeThumbnail({ kind, sourcePath, targetPath }) {
       const uri = fileSystem.getUri(sourcePath);
       const image = await (kind === 'photo' ? decodePhoto(uri) : decodeFirstFrame(uri));
-      const scale = THUMBNAIL_SIZE / Math.max(image.width, image.height);
-      const canvas = new OffscreenCanvas(Math.round(image.width * scale), Math.round(image.height * scale));
+      const canvas = new OffscreenCanvas(THUMBNAIL_WIDTH, Math.round((THUMBNAIL_WIDTH * image.height) / image.width));
       const context = canvas.getContext('2d')!;
       context.imageSmoothingQuality = 'high';
       context.drawImage(image, 0, 0, canvas.width, canvas.height);

@@ -4,6 +4,7 @@ import { correctFringe } from '@/lib/fringe/correctFringe';
 import type { FileSystem } from '@/lib/services/fileSystem';
 import type { ImageProcessor } from '@/lib/services/imageProcessor';
 import type { KeyValueStore } from '@/lib/services/keyValueStore';
+import type { Settings } from '@/lib/settings/settings';
 import { decodeRecord, encodeRecord } from '@/lib/storage/recordCodec';
 
 import type { Capture } from './capture';
@@ -21,6 +22,10 @@ export type CorrectionDependencies = {
   imageProcessor: ImageProcessor;
   keyValueStore: KeyValueStore;
 };
+
+export function isCorrectionDue(capture: Capture, settings: Settings): boolean {
+  return settings.fringeCorrection && capture.kind === 'photo' && capture.correctionState === 'off';
+}
 
 /** Corrects the colour fringe of the original of `key`, and returns the changes to its record. */
 export async function correctCapture(dependencies: CorrectionDependencies, key: CaptureKey): Promise<Partial<Capture>> {

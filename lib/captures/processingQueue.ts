@@ -9,11 +9,10 @@ import type { PhotoLibrary } from '@/lib/services/photoLibrary';
 import type { ThumbnailGenerator } from '@/lib/services/thumbnailGenerator';
 import type { SettingsController } from '@/lib/settings/settingsController';
 
-import type { Capture } from './capture';
 import type { CaptureKey } from './captureKey';
 import { getMediaPath, getThumbnailPath, listDerivedPaths } from './capturePaths';
 import type { CaptureRepository } from './captureRepository';
-import { correctCapture, type CorrectionDependencies } from './correctCapture';
+import { correctCapture, isCorrectionDue, type CorrectionDependencies } from './correctCapture';
 import { getStorageKey } from './storageKeys';
 
 const THUMBNAIL_TIMEOUT_MS = 20_000;
@@ -54,10 +53,6 @@ export function createProcessingQueue(
     repository.emitChange({ type: 'updated', keys: [key] });
   }
 
-  function isCorrectionDue(capture: Capture): boolean {
-    return capture.kind === 'photo' && capture.correctionState === 'off' && settings.store.getState().fringeCorrection;
-  }
-
   async function addToLibrary(key: CaptureKey): Promise<void> {
     const [capture] = await repository.readCaptures([key]);
     if (capture === null) return;
@@ -73,7 +68,9 @@ export function createProcessingQueue(
   async function correctAndAddToLibrary(key: CaptureKey): Promise<void> {
     const [capture] = await repository.readCaptures([key]);
     if (capture === null || capture.savedToLibrary || permissions.store.getState().photoLibrary !== 'granted') return;
-    if (isCorrectionDue(capture)) await repository.updateCaptures([key], await correctCapture(dependencies, key));
+    if (isCorrectionDue(capture, settings.store.getState())) {
+      await repository.updateCaptures([key], await correctCapture(dependencies, key));
+    }
     await addToLibrary(key);
   }
 

@@ -4,7 +4,7 @@ export type DirectoryName = 'media' | 'cache';
 /** A path that does not depend on the app container's location, which can change between launches. */
 export type FilePath = `${DirectoryName}/${string}`;
 
-export type FileInfo = { sizeBytes: number; modifiedAtMs: number };
+export type FileInfo = { sizeBytes: number };
 
 /** Random access for files too large to hold in memory. `writeBytes` blocks the JS thread. */
 export type FileHandle = {

@@ -3,8 +3,6 @@ import type { ComponentType } from 'react';
 export type DateFieldProps = {
   accessibilityLabel: string;
   value: Date;
-  minimumDate?: Date;
-  maximumDate?: Date;
   onChange: (value: Date) => void;
 };
 

@@ -1,7 +1,7 @@
 import type { FilePath } from './fileSystem';
 
-/** Length in pixels of a thumbnail's longer side. */
-export const THUMBNAIL_SIZE = 480;
+/** In pixels. The height follows from the aspect ratio. */
+export const THUMBNAIL_WIDTH = 480;
 export const THUMBNAIL_JPEG_QUALITY = 0.8;
 
 export type ThumbnailRequest = { kind: 'photo' | 'clip'; sourcePath: FilePath; targetPath: FilePath };

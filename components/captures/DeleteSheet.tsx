@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import AppText from '@/components/ui/AppText';
+import Button from '@/components/ui/Button';
+import Sheet from '@/components/ui/Sheet';
+import tw from '@/components/ui/tw';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { CaptureKey } from '@/lib/captures/captureKey';
+
+export type DeleteOption = { label: string; keys: CaptureKey[]; onConfirm?: () => void };
+
+type DeleteSheetProps = { isOpen: boolean; title: string; options: DeleteOption[]; onClose: () => void };
+
+/** Asks which of `options` to delete, and deletes it. */
+export default function DeleteSheet({ isOpen, title, options, onClose }: DeleteSheetProps): ReactNode {
+  const { captures, freeSpace, notifier } = useRuntime();
+
+  function confirmOption({ keys, onConfirm }: DeleteOption): void {
+    captures
+      .deleteCaptures(keys)
+      .then(freeSpace.refreshFreeSpace)
+      .catch((error) => notifier.showError('Could not finish deleting. Try again, or restart Eyering.', error));
+    onClose();
+    onConfirm?.();
+  }
+
+  return (
+    <Sheet title={title} isOpen={isOpen} onClose={onClose}>
+      <AppText style={tw`px-1.5 pb-2 text-gray-600`}>
+        This removes the files and records from Eyering, and cannot be undone. Any copies in your photo library remain.
+      </AppText>
+      {options.map((option, index) => (
+        <Button
+          key={option.label}
+          label={option.label}
+          variant={index === 0 ? 'destructive' : 'destructiveSecondary'}
+          onPress={() => confirmOption(option)}
+        />
+      ))}
+      <Button label="Cancel" variant="secondary" onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { TextInput } from 'react-native';
+
+import AppText from '@/components/ui/AppText';
+import IconButton from '@/components/ui/IconButton';
+import Sheet from '@/components/ui/Sheet';
+import tw from '@/components/ui/tw';
+import { MAX_NOTE_LENGTH } from '@/lib/captures/capture';
+import { formatCount } from '@/lib/format/quantities';
+
+type NoteSheetProps = {
+  title: string;
+  isOpen: boolean;
+  note: string;
+  onChange: (note: string) => void;
+  onClose: () => void;
+};
+
+export default function NoteSheet({ title, isOpen, note, onChange, onClose }: NoteSheetProps): ReactNode {
+  const isAtLimit = note.length >= MAX_NOTE_LENGTH;
+  const counter = `${note.length.toLocaleString('en-GB')} of ${formatCount(MAX_NOTE_LENGTH, 'character')}`;
+  return (
+    <Sheet
+      title={title}
+      isOpen={isOpen}
+      onClose={onClose}
+      headerAction={<IconButton label="Save note" icon="checkmark" variant="primary" onPress={onClose} />}
+    >
+      <TextInput
+        aria-label="Note text"
+        autoFocus
+        multiline
+        maxLength={MAX_NOTE_LENGTH}
+        value={note}
+        onChangeText={onChange}
+        placeholder="What was it, and what was it doing?"
+        placeholderTextColor={tw.color('gray-500')}
+        cursorColor={tw.color('emerald-700')}
+        textAlignVertical="top"
+        style={tw`h-40 rounded-2xl bg-white px-4 py-3 font-normal text-base text-gray-900`}
+      />
+      <AppText
+        tone="secondary"
+        style={tw.style('px-2 text-right text-caption tabular-nums', isAtLimit && 'font-semibold text-red-700')}
+      >
+        {isAtLimit ? `Limit reached: ${counter}` : counter}
+      </AppText>
+    </Sheet>
+  );
+}

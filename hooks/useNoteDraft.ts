@@ -1,0 +1,35 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { GroupKey } from '@/lib/captures/captureKey';
+
+import { useRuntime } from './useRuntime';
+
+type NoteDraft = { note: string; hasSaveFailed: boolean; setNote: (note: string) => void; saveNote: () => void };
+
+/** Holds typed text, also after a failed save. It saves by itself when the app leaves the foreground and on unmount. */
+export function useNoteDraft(groupKey: GroupKey, storedNote: string): NoteDraft {
+  const { captures, notifier, services } = useRuntime();
+  const [draft, setDraft] = useState<string | null>(null);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const note = draft ?? storedNote;
+
+  function saveNote(): void {
+    setHasSaveFailed(false);
+    if (note === storedNote) return;
+    captures.saveNote(groupKey, note).catch((error) => {
+      setHasSaveFailed(true);
+      notifier.showError('Your note could not be saved. Open it to try again.', error);
+    });
+  }
+
+  const saveLatestNote = useEffectEvent(saveNote);
+  useEffect(() => {
+    const removeListener = services.appLifecycle.addForegroundListener(() => saveLatestNote());
+    return () => {
+      removeListener();
+      saveLatestNote();
+    };
+  }, [services]);
+
+  return { note, hasSaveFailed, setNote: setDraft, saveNote };
+}
