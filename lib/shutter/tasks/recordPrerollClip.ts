@@ -1,0 +1,48 @@
+import type { ClipStorage } from '@/lib/recording/clipOutput';
+import { getClipExtension } from '@/lib/recording/decoderConfig';
+import { defragmentClip } from '@/lib/recording/defragmentClip';
+import { FRAME_DURATION_US } from '@/lib/recording/packetReader';
+import { findClipStartUs, writeClip } from '@/lib/recording/writeClip';
+import type { ExposureControl } from '@/lib/services/exposureControl';
+import { computePrerollSeconds, type ClipPlan } from '@/lib/shutter/capturePlan';
+
+import type { PrerollRequest } from './prerollRequest';
+import { getExposureFields, saveMedia, type PendingSave, type SaveContext } from './saveMedia';
+
+/** A clip that can stay open for longer is written in fragments, so that a crash does not lose it. */
+const MAX_UNFRAGMENTED_POSTROLL_MS = 3000;
+
+type Context = SaveContext & ClipStorage & { exposureControl: Pick<ExposureControl, 'getExposure'> };
+
+/** Records a clip that starts in the ring buffer. */
+export async function recordPrerollClip(
+  context: Context,
+  request: PrerollRequest,
+  plan: ClipPlan,
+): Promise<PendingSave> {
+  const { trigger, stream, stopSignal, prerollMs, mountRotation } = request;
+  const pressUs = stream.getTimestampUs(trigger.pressedAtMs);
+  const startUs = findClipStartUs(stream, pressUs - Math.min(prerollMs, plan.maxPrerollMs) * 1000);
+  const endUs = Math.min(pressUs + plan.postrollMs * 1000, startUs + plan.maxDurationMs * 1000);
+  const isFragmented = plan.postrollMs > MAX_UNFRAGMENTED_POSTROLL_MS;
+  const file = context.writer.allocateFile(getClipExtension(stream.audioFormat), stream.getEpochMs(startUs));
+  const exposureFields = getExposureFields(context.exposureControl.getExposure());
+
+  const written = writeClip(context, {
+    path: file.path,
+    isFragmented,
+    stream,
+    mountRotation,
+    startUs,
+    lastUs: endUs - FRAME_DURATION_US / 2,
+    stopped: stopSignal.stopped,
+  });
+  const [{ status }] = await Promise.allSettled([written]);
+  if (status === 'fulfilled') stopSignal.requestStop('durationCap');
+
+  const pendingDetails = written.then(async ({ size, durationMs }) => {
+    if (isFragmented) await defragmentClip(context, file.path);
+    return { ...size, ...exposureFields, durationMs, prerollSeconds: computePrerollSeconds(startUs, pressUs) };
+  });
+  return { saved: saveMedia(context, file, pendingDetails) };
+}
