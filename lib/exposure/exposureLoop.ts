@@ -42,8 +42,10 @@ export function createExposureLoop({ getSlowestShutterS, getExposure, setExposur
       state = updateExposure(state, brightness, compensationEv);
       const product = appliedProduct ?? computeProduct(getExposure() ?? DAYLIGHT_EXPOSURE);
       const exposure = computeExposure(product * 2 ** state.stepEv, getSlowestShutterS(), limits);
-      const changeEv = Math.log2(computeProduct(exposure) / product);
-      if (appliedProduct === null || Math.abs(changeEv) > MIN_CHANGE_EV) applyExposure(exposure);
+      const hasChanged = Math.abs(Math.log2(computeProduct(exposure) / product)) > MIN_CHANGE_EV;
+      if (hasChanged || appliedProduct === null) applyExposure(exposure);
+      // A step that the sensor's limits cancelled cannot have caused an overshoot.
+      if (!hasChanged) state = { ...state, stepEv: 0 };
     },
     reapplyExposure(limits) {
       if (appliedProduct !== null) applyExposure(computeExposure(appliedProduct, getSlowestShutterS(), limits));

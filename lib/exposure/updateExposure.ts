@@ -58,7 +58,8 @@ export function updateExposure(
   const errorEv = meanErrorEv - protectionEv + compensationEv;
   const isSettled = state.stepEv === 0 && state.compensationEv === compensationEv;
   if (Math.abs(errorEv) < (isSettled ? START_ERROR_EV : STOP_ERROR_EV)) {
-    return { stepEv: 0, loopGain: LOOP_GAIN, protectionEv, compensationEv };
+    // An oscillation also passes through zero, so the gain is restored only by a second small error in a row.
+    return { stepEv: 0, loopGain: isSettled ? LOOP_GAIN : state.loopGain, protectionEv, compensationEv };
   }
 
   // An overshoot means that the tone curve is steeper, or the sensor slower, than assumed.
