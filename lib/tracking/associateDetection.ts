@@ -1,0 +1,46 @@
+import { computeIntersectionOverUnion, type Rect, type Size } from '@/lib/geometry/rect';
+import { computeCenterOffset } from '@/lib/geometry/rectTransforms';
+import type { Detection } from '@/lib/services/detector';
+
+import { computeMeanSidePx, computeOverlap } from './view';
+
+/** While the template matches, the bird's position is known, and a detection must cover it. */
+const MIN_MATCHED_OVERLAP = 0.6;
+/** Otherwise the bird may have hopped clear of its box, by up to this many box sizes. */
+const MAX_UNMATCHED_DISTANCE = 2;
+const MAX_SIZE_RATIO = 2.2;
+/** A detection under this confidence counts only where it agrees with the box. */
+const MIN_RELOCATING_CONFIDENCE = 0.3;
+const MIN_AGREEING_IOU = 0.4;
+
+/** What the track knew at the examined frame. `neighbors` are the boxes of the other birds nearby. */
+export type Expectation = { box: Rect; isMatched: boolean; neighbors: Rect[] };
+
+function computeDistancePx(first: Rect, second: Rect, frameSize: Size): number {
+  const offset = computeCenterOffset(first, second);
+  return Math.hypot(offset.x * frameSize.width, offset.y * frameSize.height);
+}
+
+function isPlausible({ box, confidence }: Detection, expectation: Expectation, frameSize: Size): boolean {
+  const distancePx = computeDistancePx(box, expectation.box, frameSize);
+  if (expectation.neighbors.some((neighbor) => computeDistancePx(box, neighbor, frameSize) < distancePx)) return false;
+  if (computeIntersectionOverUnion(box, expectation.box) >= MIN_AGREEING_IOU) return true;
+  if (confidence < MIN_RELOCATING_CONFIDENCE) return false;
+  if (expectation.isMatched) return computeOverlap(box, expectation.box) >= MIN_MATCHED_OVERLAP;
+
+  const expectedSidePx = computeMeanSidePx(expectation.box, frameSize);
+  const sizeRatio = computeMeanSidePx(box, frameSize) / expectedSidePx;
+  return Math.max(sizeRatio, 1 / sizeRatio) <= MAX_SIZE_RATIO && distancePx <= MAX_UNMATCHED_DISTANCE * expectedSidePx;
+}
+
+/** Returns the detection of the tracked bird, which need not be the one with the highest confidence. */
+export function associateDetection(
+  detections: Detection[],
+  expectation: Expectation,
+  frameSize: Size,
+): Detection | null {
+  const computeScore = ({ box, confidence }: Detection): number =>
+    confidence + computeIntersectionOverUnion(box, expectation.box);
+  const plausibleDetections = detections.filter((detection) => isPlausible(detection, expectation, frameSize));
+  return plausibleDetections.sort((first, second) => computeScore(second) - computeScore(first))[0] ?? null;
+}

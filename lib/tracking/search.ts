@@ -1,0 +1,114 @@
+import { computeIntersectionOverUnion, type Point, type Rect } from '@/lib/geometry/rect';
+
+import { CANDIDATE_CROP_SCALES, createCandidate, updateCandidate, type Candidate } from './candidate';
+import type { InferencePlan, InferenceResult } from './inferencePlan';
+import { getSweepCrop, SWEEP_CROP_COUNT } from './sweepPattern';
+import { computeMeanSidePx, createCrop, createCropAround, type View } from './view';
+
+/** The crops around a tap, as fractions of the view. */
+const SELECTION_CROP_SCALES = [0.4, 0.22, 0.7, 0.12, 1];
+/** The crops around a moving area, in its sizes. */
+const MOTION_CROP_SCALES = [2.2, 1.5, 3];
+/** Motion that overlaps the examined area by less than this is new. */
+const SAME_MOTION_OVERLAP = 0.4;
+/** Wind never stops, so motion gives way to the sweep after this many crops. */
+const MAX_CONSECUTIVE_MOTION_CROPS = 4;
+
+const IDLE_INTERVAL_MS = 330;
+const STILL_ZONE_INTERVAL_MS = 1000;
+/** A leaky bucket: the search may run at the full rate in bursts, and averages one inference in this interval. */
+const SUSTAINED_INTERVAL_MS = 200;
+const BURST_ALLOWANCE_MS = 4500;
+
+export type Search = {
+  candidate: Candidate | null;
+  selection: { point: Point; attemptCount: number } | null;
+  motion: { bounds: Rect; attemptCount: number } | null;
+  consecutiveMotionCropCount: number;
+  sweepIndex: number;
+  /** The sweep runs at the full rate until `sweepIndex` reaches this. */
+  fastSweepEndIndex: number;
+  /** The time at which the leaky bucket allows the next inference. */
+  budgetAtMs: number;
+};
+
+export const INITIAL_SEARCH: Search = {
+  candidate: null,
+  selection: null,
+  motion: null,
+  consecutiveMotionCropCount: 0,
+  sweepIndex: 0,
+  fastSweepEndIndex: SWEEP_CROP_COUNT,
+  budgetAtMs: -Infinity,
+};
+
+export function selectPoint(search: Search, point: Point): Search {
+  return { ...search, candidate: null, selection: { point, attemptCount: 0 } };
+}
+
+export function startFastSweep(search: Search): Search {
+  return { ...search, fastSweepEndIndex: search.sweepIndex + SWEEP_CROP_COUNT };
+}
+
+export function recordMotion(search: Search, bounds: Rect): Search {
+  const { motion } = search;
+  const isSameMotion = motion !== null && computeIntersectionOverUnion(motion.bounds, bounds) >= SAME_MOTION_OVERLAP;
+  return { ...search, motion: { bounds, attemptCount: isSameMotion ? motion.attemptCount : 0 } };
+}
+
+/** Chooses the next crop: a candidate, else a tapped point, else new motion, else the sweep. */
+export function planSearchInference(search: Search, view: View, lastInferenceAtMs: number): InferencePlan {
+  const { candidate, selection, motion, budgetAtMs } = search;
+  const { zone } = view;
+  const isStillZone = zone !== null && !zone.hasMotion && selection === null;
+  const earliestAtMs = lastInferenceAtMs + (isStillZone ? STILL_ZONE_INTERVAL_MS : 0);
+
+  if (candidate !== null) {
+    const region = createCropAround(candidate.box, CANDIDATE_CROP_SCALES[candidate.attemptCount], view);
+    return { purpose: 'candidate', region, dueAtMs: earliestAtMs };
+  }
+  if (selection !== null) {
+    const sidePx = SELECTION_CROP_SCALES[selection.attemptCount] * computeMeanSidePx(view.bounds, view.frameSize);
+    return { purpose: 'selection', region: createCrop(selection.point, sidePx, view), dueAtMs: earliestAtMs };
+  }
+  if (isStillZone) return { purpose: 'sweep', region: createCropAround(zone.region, 1, view), dueAtMs: earliestAtMs };
+
+  const isFastSweep = search.sweepIndex < search.fastSweepEndIndex;
+  const hasNewMotion = motion !== null && motion.attemptCount < MOTION_CROP_SCALES.length;
+  if (hasNewMotion && search.consecutiveMotionCropCount < (isFastSweep ? 1 : MAX_CONSECUTIVE_MOTION_CROPS)) {
+    const region = createCropAround(motion.bounds, MOTION_CROP_SCALES[motion.attemptCount], view);
+    return { purpose: 'motion', region, dueAtMs: budgetAtMs };
+  }
+  const bounds = zone === null ? view.bounds : createCropAround(zone.region, 1, view);
+  const dueAtMs = Math.max(budgetAtMs, lastInferenceAtMs + (isFastSweep || hasNewMotion ? 0 : IDLE_INTERVAL_MS));
+  return { purpose: 'sweep', region: getSweepCrop(search.sweepIndex, { ...view, bounds }), dueAtMs };
+}
+
+function countAttempt(search: Search, { purpose }: InferenceResult): Search {
+  const { selection, motion } = search;
+  if (purpose === 'sweep') return { ...search, sweepIndex: search.sweepIndex + 1, consecutiveMotionCropCount: 0 };
+  if (purpose === 'motion' && motion !== null) {
+    const consecutiveMotionCropCount = search.consecutiveMotionCropCount + 1;
+    return { ...search, motion: { ...motion, attemptCount: motion.attemptCount + 1 }, consecutiveMotionCropCount };
+  }
+  if (purpose === 'selection' && selection !== null) {
+    return { ...search, selection: { ...selection, attemptCount: selection.attemptCount + 1 } };
+  }
+  return search;
+}
+
+export function applySearchResult(previous: Search, result: InferenceResult): Search {
+  const search = countAttempt(previous, result);
+  const tapPoint = search.selection?.point;
+  const candidate =
+    search.candidate === null
+      ? createCandidate(result.detections, tapPoint)
+      : updateCandidate(search.candidate, result.detections, tapPoint);
+  const hasSelectionFailed = candidate === null && search.selection?.attemptCount === SELECTION_CROP_SCALES.length;
+  return {
+    ...search,
+    candidate,
+    selection: hasSelectionFailed ? null : search.selection,
+    budgetAtMs: Math.max(search.budgetAtMs, result.timestampMs - BURST_ALLOWANCE_MS) + SUSTAINED_INTERVAL_MS,
+  };
+}
