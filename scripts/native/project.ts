@@ -1,0 +1,35 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+export const PROJECT_ROOT = path.resolve(__dirname, '../..');
+
+/** Lists the files that match the git `pathspecs` and are not ignored, relative to `PROJECT_ROOT`. */
+export function listSourceFiles(...pathspecs: string[]): string[] {
+  const gitArguments = ['ls-files', '-z', '--cached', '--others', '--exclude-standard', '--', ...pathspecs];
+  return execFileSync('git', gitArguments, { cwd: PROJECT_ROOT, encoding: 'utf8' })
+    .split('\0')
+    .filter((filePath) => filePath !== '' && existsSync(path.join(PROJECT_ROOT, filePath)));
+}
+
+export function runExpo(
+  projectDirectory: string,
+  expoArguments: string[],
+  environment: Record<string, string> = {},
+): void {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+    cwd: projectDirectory,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
+
+export async function runInTemporaryDirectory(operation: (directory: string) => void | Promise<void>): Promise<void> {
+  const directory = mkdtempSync(path.join(tmpdir(), 'eyering-native-'));
+  try {
+    await operation(directory);
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
+}
