@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Capture } from '@/lib/captures/capture';
 import { subscribeToValue, type ReadonlyStore } from '@/lib/events/store';
 import type { AppLifecycle } from '@/lib/services/appLifecycle';
 import type { WatchBridge, WatchConnection } from '@/lib/services/watchBridge';
@@ -18,6 +19,7 @@ type Dependencies = { watchBridge: WatchBridge; appLifecycle: AppLifecycle; shut
 export function createWatchController({ watchBridge, appLifecycle, shutter }: Dependencies): WatchController {
   const store = createStore<{ connection: WatchConnection }>(() => ({ connection: 'noWatch' }));
   const replyByCommandId = new Map<string, WatchReply>();
+  let latestCommandId = '';
 
   function sendMessage(body: PhoneMessageBody): void {
     const { recording } = shutter.store.getState();
@@ -28,20 +30,28 @@ export function createWatchController({ watchBridge, appLifecycle, shutter }: De
     watchBridge.sendMessage(JSON.stringify(message)).catch((error) => console.warn('sendMessage failed', error));
   }
 
-  function sendReply(reply: WatchReply): void {
+  function cacheReply(reply: WatchReply): void {
     replyByCommandId.set(reply.id, reply);
     const [oldestCommandId] = replyByCommandId.keys();
     if (replyByCommandId.size > MAX_CACHED_REPLY_COUNT) replyByCommandId.delete(oldestCommandId);
-    sendMessage(reply);
+  }
+
+  /** The watch shows replies to its latest command only, which may be later than the one that started the capture. */
+  function handleCompletion(captures: Capture[]): void {
+    if (captures.length === 0) sendMessage({ type: 'failure', id: latestCommandId, reason: 'saveFailed' });
   }
 
   function handleMessage(text: string): void {
     const command = parseWatchCommand(text);
     if (command === null) return;
     const cachedReply = replyByCommandId.get(command.id);
-    if (cachedReply) sendMessage(cachedReply);
-    else if (Date.now() > command.expiresAtMs) sendReply({ type: 'failure', id: command.id, reason: 'expired' });
-    else executeWatchCommand(shutter, command, sendReply);
+    if (cachedReply) return sendMessage(cachedReply);
+
+    latestCommandId = command.id;
+    const { reply, completion } = executeWatchCommand(shutter, command);
+    cacheReply(reply);
+    sendMessage(reply);
+    void completion?.then(handleCompletion);
   }
 
   function refreshConnection(): void {
