@@ -1,20 +1,21 @@
-import type { StabilizedPatch } from './stabilizePatch';
-import { CELL_COUNT, GRID_SIZE } from './zoneGrid';
+import { CELL_COUNT, GRID_SIZE, type StabilizedPatch } from './zoneGrid';
 
 const LEARNING_TIME_CONSTANT_MS = 4000;
-/** A foreground cell that keeps its luma for this long becomes background. */
-const ABSORPTION_TIMEOUT_MS = 60_000;
+/** `contrast` changes slowly, so each frame refreshes only one cell in this many. */
+const CONTRAST_REFRESH_STRIDE = 8;
 
-// A cell's tolerance is the sum of these terms, for sensor noise, uneven light, residual shake and wind.
-const NOISE_TOLERANCE = 6;
-const BRIGHTNESS_TOLERANCE_RATIO = 0.06;
+// A cell's tolerance is the sum of four terms: sensor noise, uneven light, residual shake and wind.
+const NOISE_TOLERANCE = 5;
+const BRIGHTNESS_TOLERANCE_RATIO = 0.05;
 const CONTRAST_TOLERANCE_RATIO = 0.1;
 const DEVIATION_TOLERANCE_RATIO = 3;
+/** Until the wind has been measured, each edge is assumed to sway by this share of its contrast. */
+const INITIAL_DEVIATION_RATIO = 0.15;
 
-/** At or above this luma a colour channel may be clipped, so the true brightness is unknown. */
-const CLIPPED_LUMA = 225;
+/** From this value up, part of a cell may be clipped, so the scene may be brighter than it reads. */
+export const CLIPPED_VALUE = 225;
 
-/** Per-cell statistics of the empty zone. Luma values are at the brightness of the first frame. */
+/** Per-cell statistics of one colour channel of the empty zone, at the brightness of the first frame. */
 export type BackgroundModel = {
   activeCells: number[];
   mean: Float32Array;
@@ -22,14 +23,14 @@ export type BackgroundModel = {
   deviation: Float32Array;
   /** Gradient magnitude of `mean`; 0 outside `activeCells`. */
   contrast: Uint16Array;
-  /** The luma of a cell when it last changed, and the time of that change. */
-  settledLuma: Float32Array;
-  changedAtMs: Float64Array;
+  /** 0 for a cell that showed the background in the last frame. */
+  foregroundDurationMs: Uint32Array;
+  /** A cell that stays foreground for this long becomes background. */
+  absorptionTimeoutMs: number;
   frameCount: number;
-  timestampMs: number;
 };
 
-function updateContrast({ activeCells, mean, contrast }: BackgroundModel, startIndex: number, stride: number): void {
+function refreshContrast({ activeCells, mean, contrast }: BackgroundModel, startIndex: number, stride: number): void {
   'worklet';
   for (let index = startIndex; index < activeCells.length; index += stride) {
     const cell = activeCells[index];
@@ -40,60 +41,62 @@ function updateContrast({ activeCells, mean, contrast }: BackgroundModel, startI
   }
 }
 
-export function createBackgroundModel(patch: Uint8Array, activeCells: number[], timestampMs: number): BackgroundModel {
+export function createBackgroundModel(
+  patch: Uint8Array,
+  activeCells: number[],
+  absorptionTimeoutMs: number,
+): BackgroundModel {
   'worklet';
   const model = {
     activeCells,
     mean: new Float32Array(patch),
     deviation: new Float32Array(CELL_COUNT),
     contrast: new Uint16Array(CELL_COUNT),
-    settledLuma: new Float32Array(patch),
-    changedAtMs: new Float64Array(CELL_COUNT).fill(timestampMs),
+    foregroundDurationMs: new Uint32Array(CELL_COUNT),
+    absorptionTimeoutMs,
     frameCount: 1,
-    timestampMs,
   };
-  updateContrast(model, 0, 1);
-  for (const cell of activeCells) model.deviation[cell] = model.contrast[cell] / 4;
+  refreshContrast(model, 0, 1);
+  for (const cell of activeCells) model.deviation[cell] = model.contrast[cell] * INITIAL_DEVIATION_RATIO;
   return model;
 }
 
-/** Returns the cells of `patch` that differ from the background, and learns from the others. */
-export function updateBackgroundModel(model: BackgroundModel, patch: StabilizedPatch, timestampMs: number): number[] {
+/** Returns the foreground cells of `patch`. Only the other cells are learned, so a motionless bird stays foreground. */
+export function updateBackgroundModel(model: BackgroundModel, patch: StabilizedPatch, elapsedMs: number): number[] {
   'worklet';
-  const { activeCells, mean, deviation, contrast, settledLuma, changedAtMs } = model;
-  const { luma, gain } = patch;
+  const { activeCells, mean, deviation, contrast, foregroundDurationMs } = model;
+  const { values, gain } = patch;
   model.frameCount += 1;
-  const rate = Math.max(
-    1 / model.frameCount,
-    1 - Math.exp((model.timestampMs - timestampMs) / LEARNING_TIME_CONSTANT_MS),
-  );
-  model.timestampMs = timestampMs;
+  // A plain average of the first frames, then an exponential one.
+  const learningRate = Math.max(1 / model.frameCount, 1 - Math.exp(-elapsedMs / LEARNING_TIME_CONSTANT_MS));
   const noiseTolerance = NOISE_TOLERANCE / gain;
   const foregroundCells: number[] = [];
   for (let index = 0; index < activeCells.length; index++) {
     const cell = activeCells[index];
-    const value = luma[cell] / gain;
-    const expected = mean[cell];
-    const difference = value - expected;
+    const cellMean = mean[cell];
+    const cellDeviation = deviation[cell];
+    const value = values[cell];
+    let difference = value / gain - cellMean;
+    // A clipped value is a lower bound, so it is no evidence that the cell has darkened.
+    if (difference < 0 && value >= CLIPPED_VALUE) difference = 0;
     const error = difference < 0 ? -difference : difference;
     const tolerance =
       noiseTolerance +
-      BRIGHTNESS_TOLERANCE_RATIO * expected +
+      BRIGHTNESS_TOLERANCE_RATIO * cellMean +
       CONTRAST_TOLERANCE_RATIO * contrast[cell] +
-      DEVIATION_TOLERANCE_RATIO * deviation[cell];
-    if (error <= tolerance || (difference < 0 ? luma[cell] : expected) >= CLIPPED_LUMA) {
-      mean[cell] = expected + rate * difference;
-      deviation[cell] += rate * (error - deviation[cell]);
-      settledLuma[cell] = -1000;
-      continue;
+      DEVIATION_TOLERANCE_RATIO * cellDeviation;
+    if (error <= tolerance || (difference > 0 && cellMean >= CLIPPED_VALUE)) {
+      mean[cell] = cellMean + learningRate * difference;
+      deviation[cell] = cellDeviation + learningRate * (error - cellDeviation);
+      foregroundDurationMs[cell] = 0;
+    } else if (foregroundDurationMs[cell] < model.absorptionTimeoutMs) {
+      foregroundDurationMs[cell] += elapsedMs;
+      foregroundCells.push(cell);
+    } else {
+      mean[cell] = cellMean + difference;
+      foregroundDurationMs[cell] = 0;
     }
-    if (Math.abs(value - settledLuma[cell]) > tolerance) {
-      settledLuma[cell] = value;
-      changedAtMs[cell] = timestampMs;
-    }
-    if (timestampMs - changedAtMs[cell] > ABSORPTION_TIMEOUT_MS) mean[cell] = value;
-    else foregroundCells.push(cell);
   }
-  updateContrast(model, model.frameCount % 8, 8);
+  refreshContrast(model, model.frameCount % CONTRAST_REFRESH_STRIDE, CONTRAST_REFRESH_STRIDE);
   return foregroundCells;
 }

@@ -1,12 +1,29 @@
 import { computeRadialDistance, type Circle } from '@/lib/geometry/circle';
 import type { Rect, Size } from '@/lib/geometry/rect';
 
-/** The zone is sampled as GRID_SIZE x GRID_SIZE luma cells, stored row by row. */
-export const GRID_SIZE = 32;
+/** The zone is sampled as GRID_SIZE x GRID_SIZE cells, stored row by row. */
+export const GRID_SIZE = 24;
 export const CELL_COUNT = GRID_SIZE * GRID_SIZE;
 
 /** In radii. The vignette stays in place when the scene shakes, so cells on or past its rim are not compared. */
 const MAX_RADIAL_DISTANCE = 0.95;
+
+/** One colour channel: `values` are aligned with its background model, and `gain` is their relative brightness. */
+export type StabilizedPatch = { values: Uint8Array; gain: number };
+
+/** Splits interleaved RGB cells into a red, a green and a blue patch. */
+export function splitChannels(rgb: Uint8Array): Record<'red' | 'green' | 'blue', Uint8Array> {
+  'worklet';
+  const red = new Uint8Array(CELL_COUNT);
+  const green = new Uint8Array(CELL_COUNT);
+  const blue = new Uint8Array(CELL_COUNT);
+  for (let cell = 0, offset = 0; offset < rgb.length; cell++, offset += 3) {
+    red[cell] = rgb[offset];
+    green[cell] = rgb[offset + 1];
+    blue[cell] = rgb[offset + 2];
+  }
+  return { red, green, blue };
+}
 
 /** Lists the indices of the cells inside `circle`. Border cells are left out, so each listed cell has 8 neighbours. */
 export function listActiveCells(region: Rect, circle: Circle, frameSize: Size): number[] {
@@ -38,29 +55,4 @@ export function computeCellBounds(cells: number[], region: Rect): Rect {
     width: ((right - left) / GRID_SIZE) * region.width,
     height: ((bottom - top) / GRID_SIZE) * region.height,
   };
-}
-
-/** Returns the largest 4-connected group of `cells`, which must all be active cells. */
-export function findLargestComponent(cells: number[]): number[] {
-  'worklet';
-  const neighborOffsets = [-1, 1, -GRID_SIZE, GRID_SIZE];
-  const isUnvisited = new Uint8Array(CELL_COUNT);
-  for (const cell of cells) isUnvisited[cell] = 1;
-
-  let largestComponent: number[] = [];
-  for (const seedCell of cells) {
-    if (!isUnvisited[seedCell]) continue;
-    isUnvisited[seedCell] = 0;
-    const component = [seedCell];
-    for (let index = 0; index < component.length; index++) {
-      for (let direction = 0; direction < 4; direction++) {
-        const neighbor = component[index] + neighborOffsets[direction];
-        if (!isUnvisited[neighbor]) continue;
-        isUnvisited[neighbor] = 0;
-        component.push(neighbor);
-      }
-    }
-    if (component.length > largestComponent.length) largestComponent = component;
-  }
-  return largestComponent;
 }
