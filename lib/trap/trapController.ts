@@ -103,9 +103,9 @@ export function createTrapController(dependencies: TrapDependencies): TrapContro
     void storage.saveSession(session);
     const state = store.getState();
     if (session.endedAt === null) {
-      store.setState({ session, endedSession: null });
+      store.setState({ session });
     } else if (session.id === state.session?.id) {
-      store.setState({ session: null, endedSession: session });
+      store.setState({ session: null, endedSession: session, isSummaryOpen: true });
       zoneMonitor.setTarget(null);
       applyCameraOutput();
       releaseLease();
@@ -138,7 +138,7 @@ export function createTrapController(dependencies: TrapDependencies): TrapContro
         stopReason: 'appClosed',
         endedAt: session.updatedAt,
       };
-      store.setState({ endedSession });
+      store.setState({ endedSession, isSummaryOpen: true });
       await storage.saveSession(endedSession);
     }
   }

@@ -15,8 +15,9 @@ export type TrapState = {
   /** The running session. */
   session: TrapSession | null;
   pauseReason: PauseReason | null;
-  /** The last session to end, until its summary is dismissed. */
+  /** The last session to end. */
   endedSession: TrapSession | null;
+  isSummaryOpen: boolean;
 };
 
 export const INITIAL_TRAP_STATE: TrapState = {
@@ -26,6 +27,7 @@ export const INITIAL_TRAP_STATE: TrapState = {
   session: null,
   pauseReason: null,
   endedSession: null,
+  isSummaryOpen: false,
 };
 
 export function getArmBlockReason(state: TrapState, shutterBlockReason: BlockReason | null): ArmBlockReason | null {

@@ -13,7 +13,7 @@ const DEVIATION_TOLERANCE_RATIO = 3;
 const INITIAL_DEVIATION_RATIO = 0.15;
 
 /** From this value up, part of a cell may be clipped, so the scene may be brighter than it reads. */
-export const CLIPPED_VALUE = 225;
+export const CLIPPED_VALUE = 245;
 
 /** Per-cell statistics of one colour channel of the empty zone, at the brightness of the first frame. */
 export type BackgroundModel = {

@@ -4,33 +4,39 @@ import { CLIPPED_VALUE, type BackgroundModel } from './backgroundModel';
 import { createShiftedReader } from './estimateShift';
 import { CELL_COUNT, GRID_SIZE, type StabilizedPatch } from './zoneGrid';
 
-const GAIN_SAMPLE_STRIDE = 5;
+const GAIN_SAMPLE_STRIDE = 7;
+const MIN_UNCLIPPED_SAMPLE_COUNT = 8;
 
 /** Returns the median ratio of `patch` to the background, which a bird on under half of the zone does not change. */
 export function estimateGain(patch: Uint8Array, { activeCells, mean }: BackgroundModel): number {
   'worklet';
-  const ratios = new Float32Array(Math.ceil(activeCells.length / GAIN_SAMPLE_STRIDE));
-  let ratioCount = 0;
+  const unclippedRatios: number[] = [];
+  const clippedRatios: number[] = [];
   for (let index = 0; index < activeCells.length; index += GAIN_SAMPLE_STRIDE) {
     const value = patch[activeCells[index]];
     const cellMean = mean[activeCells[index]];
-    if (value < CLIPPED_VALUE && cellMean < CLIPPED_VALUE) ratios[ratioCount++] = (value + 1) / (cellMean + 1);
+    const isClipped = value >= CLIPPED_VALUE || cellMean >= CLIPPED_VALUE;
+    (isClipped ? clippedRatios : unclippedRatios).push((value + 1) / (cellMean + 1));
   }
-  return ratioCount === 0 ? 1 : ratios.subarray(0, ratioCount).sort()[ratioCount >> 1];
+  const ratios =
+    unclippedRatios.length < MIN_UNCLIPPED_SAMPLE_COUNT ? unclippedRatios.concat(clippedRatios) : unclippedRatios;
+  return new Float32Array(ratios).sort()[ratios.length >> 1];
 }
 
 /** Removes `shift` and measures the global brightness change. A cell that shook out of view gets its background value. */
 export function stabilizePatch(patch: Uint8Array, model: BackgroundModel, shift: Point): StabilizedPatch {
   'worklet';
   const gain = estimateGain(patch, model);
+  if (shift.x === 0 && shift.y === 0) return { values: patch, gain };
+
   const readValue = createShiftedReader(patch, shift);
   const firstColumn = Math.ceil(-shift.x);
   const endColumn = firstColumn + GRID_SIZE - 1;
   const values = new Uint8Array(CELL_COUNT);
-  for (let row = 0, cell = 0; row < GRID_SIZE; row++) {
+  for (let row = 1; row < GRID_SIZE - 1; row++) {
     const isRowVisible = row + shift.y >= 0 && row + shift.y < GRID_SIZE - 1;
-    const rowEnd = cell + GRID_SIZE;
-    for (let column = 0; cell < rowEnd; column++, cell++) {
+    const rowEnd = (row + 1) * GRID_SIZE - 1;
+    for (let column = 1, cell = row * GRID_SIZE + 1; cell < rowEnd; column++, cell++) {
       const isVisible = isRowVisible && column >= firstColumn && column < endColumn;
       values[cell] = isVisible ? readValue(cell) : Math.min(255, Math.round(model.mean[cell] * gain));
     }
