@@ -5,6 +5,8 @@ module.exports = {
       colors: {
         tracking: '#22EE77',
         peaking: '#FF2D2D',
+        // The darkest grey with a contrast of 4.5:1 on black.
+        dimmed: '#757575',
       },
       // Each Inter weight is its own font file, so `font-semibold` selects a family.
       fontFamily: {

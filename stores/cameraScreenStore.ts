@@ -12,7 +12,9 @@ export type CameraScreenState = {
   isBlank: boolean;
 };
 
-export function createCameraScreenStore(): StoreApi<CameraScreenState> {
+export type CameraScreenStore = StoreApi<CameraScreenState>;
+
+export function createCameraScreenStore(): CameraScreenStore {
   return createStore<CameraScreenState>(() => ({
     mode: 'shoot',
     openSlider: null,

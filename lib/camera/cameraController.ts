@@ -12,12 +12,9 @@ import type { AppLifecycle } from '@/lib/services/appLifecycle';
 import type { CameraEvent, CameraOutput, CameraSession, Lens } from '@/lib/services/cameraSession';
 import type { SettingsController } from '@/lib/settings/settingsController';
 
-import { INITIAL_CAMERA_STATE, type CameraState } from './cameraState';
+import { getMaxZoom, INITIAL_CAMERA_STATE, type CameraState } from './cameraState';
 
 const SESSION_TIMEOUT_MS = 15_000;
-
-/** Digital zoom beyond this factor shows no more detail through a scope. */
-export const MAX_ZOOM = 10;
 
 export type CameraController = {
   store: ReadonlyStore<CameraState>;
@@ -114,9 +111,8 @@ export function createCameraController(dependencies: Dependencies): CameraContro
   }
 
   function setZoom(requestedZoom: number): void {
-    const { status, capabilities } = store.getState();
-    if (status !== 'running' || capabilities === null) return;
-    const zoom = clampValue(requestedZoom, 1, Math.min(capabilities.maxZoom, MAX_ZOOM));
+    if (store.getState().status !== 'running') return;
+    const zoom = clampValue(requestedZoom, 1, getMaxZoom(store.getState()));
     store.setState({ zoom });
     cameraSession.setZoom(zoom).catch((error) => {
       // A request is also rejected when a newer zoom or a reconfiguration supersedes it.

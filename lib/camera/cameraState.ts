@@ -33,3 +33,10 @@ export const DEFAULT_FRAME_SIZE = { width: 1080, height: 1440 };
 export function getFrameCrop(state: CameraState): FrameCrop {
   return { frameSize: state.capabilities?.frameSize ?? DEFAULT_FRAME_SIZE, zoom: state.zoom };
 }
+
+/** Digital zoom beyond this factor shows no more detail through a scope. */
+const MAX_ZOOM = 10;
+
+export function getMaxZoom(state: CameraState): number {
+  return Math.min(state.capabilities?.maxZoom ?? 1, MAX_ZOOM);
+}

@@ -1,6 +1,7 @@
 import { createCanvas } from '@napi-rs/canvas';
 
 import { createEmitter } from '@/lib/events/emitter';
+import { analyzeFrame, createAnalysisState } from '@/lib/frames/analyzeFrame';
 import { EMPTY_ANALYSIS_REQUEST } from '@/lib/frames/framePipeline';
 
 export const SENSOR_SIZE = { width: 3024, height: 4032 };
@@ -17,6 +18,7 @@ export function createFakeCamera({ fileSystem, lenses = ['ultra', 'wide', 'tele'
   const analyses = createEmitter();
   const analysisErrors = createEmitter();
   const sessionEnds = createEmitter();
+  const analysisState = createAnalysisState();
   const state = {
     configuration: null,
     request: EMPTY_ANALYSIS_REQUEST,
@@ -88,6 +90,8 @@ export function createFakeCamera({ fileSystem, lenses = ['ultra', 'wide', 'tele'
     emitCameraEvent: cameraEvents.emitEvent,
     emitRotation: rotations.emitEvent,
     emitAnalysisError: analysisErrors.emitEvent,
+    /** Runs the production analysis on a `CameraFrame`. */
+    emitFrame: (frame) => analyses.emitEvent(analyzeFrame(frame, state.request, analysisState)),
     /** Delivers a `FrameAnalysis`; omitted results are `null`. */
     emitAnalysis: (analysis) =>
       analyses.emitEvent({ ...EMPTY_ANALYSIS_REQUEST, frameSize: state.frameSize, ...analysis }),

@@ -1,12 +1,16 @@
+import type { FileSystem } from '@/lib/services/fileSystem';
+
 /** Assign `freeBytes` or `rootUri` to simulate a full disk or a moved app container. */
-export function createMemoryFileSystem(files = new Map<string, Uint8Array>()) {
-  function getBytes(path) {
+export type MemoryFileSystem = FileSystem & { files: Map<string, Uint8Array>; freeBytes: number; rootUri: string };
+
+export function createMemoryFileSystem(files = new Map<string, Uint8Array>()): MemoryFileSystem {
+  function getBytes(path: string): Uint8Array {
     const bytes = files.get(path);
     if (!bytes) throw new Error(`file does not exist: ${path}`);
     return bytes;
   }
 
-  function writeAtOffset(path, offset, bytes) {
+  function writeAtOffset(path: string, offset: number, bytes: Uint8Array): void {
     const existingBytes = getBytes(path);
     const updatedBytes = new Uint8Array(Math.max(existingBytes.length, offset + bytes.length));
     updatedBytes.set(existingBytes);
@@ -14,7 +18,7 @@ export function createMemoryFileSystem(files = new Map<string, Uint8Array>()) {
     files.set(path, updatedBytes);
   }
 
-  const fileSystem = {
+  const fileSystem: MemoryFileSystem = {
     files,
     freeBytes: 18e9,
     rootUri: 'file:///container/',
@@ -22,8 +26,7 @@ export function createMemoryFileSystem(files = new Map<string, Uint8Array>()) {
     getFreeBytes: () => fileSystem.freeBytes,
     listFileNames: async (directoryName) =>
       [...files.keys()].filter((path) => path.startsWith(`${directoryName}/`)).map((path) => path.split('/')[1]),
-    getFileInfo: async (path) =>
-      files.has(path) ? { sizeBytes: getBytes(path).length, modifiedAtMs: Date.now() } : null,
+    getFileInfo: async (path) => (files.has(path) ? { sizeBytes: getBytes(path).length } : null),
     readFile: async (path) => getBytes(path),
     writeFile: async (path, bytes) => void files.set(path, bytes),
     async openFile(path) {

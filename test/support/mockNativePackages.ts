@@ -12,3 +12,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...screenLayout, height: 56 }),
   };
 });
+jest.mock('expo-video', () => jest.requireActual('@/test/fakes/fakeExpoVideo'));

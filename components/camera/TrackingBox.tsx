@@ -1,0 +1,60 @@
+import { useEffect, type ReactNode } from 'react';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import tw from '@/components/ui/tw';
+import { useRuntime } from '@/hooks/useRuntime';
+import { denormalizeRect, FULL_FRAME, type Size } from '@/lib/geometry/rect';
+
+import TrackingBoxOutline from './TrackingBoxOutline';
+
+const MOVE_TIMING = { duration: 90, easing: Easing.out(Easing.quad) };
+const ACQUIRE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
+const FADE_TIMING = { duration: 260 };
+const ACQUIRE_SCALE = 1.25;
+
+type TrackingBoxProps = { previewSize: Size };
+
+/** Each track update is written to shared values, so the box moves on the UI thread without a React render. */
+export default function TrackingBox({ previewSize }: TrackingBoxProps): ReactNode {
+  const { tracking } = useRuntime();
+  const hasTrack = useStore(tracking.store, (state) => state.hasTrack);
+  const box = useSharedValue({ ...FULL_FRAME });
+  const opacity = useSharedValue(0);
+  const scale = useSharedValue(1);
+
+  useEffect(() => {
+    let isVisible = false;
+    return tracking.addTrackListener(({ track }) => {
+      if (track === null) {
+        if (isVisible) opacity.set(withTiming(0, FADE_TIMING));
+      } else if (isVisible) {
+        box.set(withTiming(track.box, MOVE_TIMING));
+      } else {
+        // An object animation mutates the current value, so it must not be the tracker's own object.
+        box.set({ ...track.box });
+        scale.set(ACQUIRE_SCALE);
+        scale.set(withTiming(1, ACQUIRE_TIMING));
+        opacity.set(withTiming(1, ACQUIRE_TIMING));
+      }
+      isVisible = track !== null;
+    });
+  }, [tracking, box, opacity, scale]);
+
+  const animatedStyle = useAnimatedStyle(() => {
+    const { x, y, width, height } = denormalizeRect(box.get(), previewSize);
+    return { left: x, top: y, width, height, opacity: opacity.get(), transform: [{ scale: scale.get() }] };
+  });
+
+  return (
+    <Animated.View
+      accessible
+      role="img"
+      aria-label="Tracked bird"
+      aria-hidden={!hasTrack}
+      style={[tw`pointer-events-none absolute`, animatedStyle]}
+    >
+      <TrackingBoxOutline />
+    </Animated.View>
+  );
+}

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+
+import { createFakeAppLifecycle } from '@/dev/fakes/fakeAppLifecycle';
+import { createFakeDeviceHealth } from '@/dev/fakes/fakeDeviceHealth';
+import { createFakeDisplay } from '@/dev/fakes/fakeDisplay';
+import { createFakeLocationProvider } from '@/dev/fakes/fakeLocationProvider';
+import { createFakePermissions } from '@/dev/fakes/fakePermissions';
+import { createFakePhotoLibrary } from '@/dev/fakes/fakePhotoLibrary';
+import { createFakeRemoteKeys } from '@/dev/fakes/fakeRemoteKeys';
+import { createFakeWatchBridge } from '@/dev/fakes/fakeWatchBridge';
+import { encodeRecord } from '@/lib/storage/recordCodec';
+
+import { createFakeCamera } from './fakeCamera';
+import { createFakeEncoding } from './fakeEncoding';
+import { createFakeShareSheet } from './fakeShareSheet';
+import { createFakeThumbnailGenerator } from './fakeThumbnailGenerator';
+import { createMemoryFileSystem } from './memoryFileSystem';
+import { createMemoryKeyValueStore } from './memoryKeyValueStore';
+import { createScriptedImageProcessor } from './scriptedImageProcessor';
+
+/** A full `Services`, plus `fakeCamera`. Pass an earlier `fileSystem` and `keyValueStore` to simulate a restart. */
+export function createFakeServices({
+  settings = {},
+  permissions: permissionStatuses = {},
+  detector = { detect: async () => [] },
+  fileSystem = createMemoryFileSystem(),
+  keyValueStore = createMemoryKeyValueStore(),
+  lenses,
+  capabilities,
+  ...serviceOverrides
+} = {}) {
+  for (const [fieldName, value] of Object.entries({ firstRunCompleted: true, ...settings })) {
+    keyValueStore.values.set(`settings:${fieldName}`, encodeRecord(value));
+  }
+  const permissions = createFakePermissions(
+    'granted',
+    jest.fn(async () => {}),
+  );
+  permissions.store.setState(permissionStatuses);
+  const fakeCamera = createFakeCamera({ fileSystem, lenses, capabilities });
+
+  return {
+    ...fakeCamera.services,
+    ...createFakeEncoding({ fakeCamera, fileSystem }),
+    fakeCamera,
+    loadDetector: async () => detector,
+    createUuid: randomUUID,
+    appLifecycle: createFakeAppLifecycle(),
+    deviceHealth: createFakeDeviceHealth(),
+    display: createFakeDisplay(),
+    fileSystem,
+    imageProcessor: createScriptedImageProcessor(),
+    keyValueStore,
+    locationProvider: createFakeLocationProvider(),
+    permissions,
+    photoLibrary: createFakePhotoLibrary(fileSystem),
+    remoteKeys: createFakeRemoteKeys(),
+    shareSheet: createFakeShareSheet(fileSystem),
+    thumbnailGenerator: createFakeThumbnailGenerator(fileSystem),
+    watchBridge: createFakeWatchBridge(),
+    // The test renderer treats a string as a host component with the given props.
+    views: { CameraPreview: 'CameraPreview', DateField: 'DateField' },
+    ...serviceOverrides,
+  };
+}
