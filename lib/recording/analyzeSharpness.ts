@@ -1,7 +1,9 @@
 import type { Rect } from '@/lib/geometry/rect';
 import type { CameraFrame } from '@/lib/services/cameraFrame';
 
-const PATCH_SIDE_PX = 72;
+/** A few lines of a large patch cost the same as all of a small one, and still show a blur of 3 px in 1080p. */
+const PATCH_SIDE_PX = 288;
+const LINE_SPACING_PX = 16;
 
 export type SharpnessSubject = 'bird' | 'circle';
 
@@ -11,6 +13,23 @@ export type SharpnessRequest = { subject: SharpnessSubject; region: Rect };
 /** A `score` is comparable only with scores of the same `subject` in nearby frames. */
 export type SharpnessAnalysis = { subject: SharpnessSubject; score: number };
 
+/** Sums the squared second differences of `sampleCount` samples that are `stride` apart. */
+function computeLineEnergy(luma: Uint8Array, startIndex: number, stride: number, sampleCount: number): number {
+  'worklet';
+  const endIndex = startIndex + sampleCount * stride;
+  let energy = 0;
+  let previous = luma[startIndex];
+  let current = luma[startIndex + stride];
+  for (let index = startIndex + 2 * stride; index < endIndex; index += stride) {
+    const next = luma[index];
+    const secondDifference = previous + next - 2 * current;
+    energy += secondDifference * secondDifference;
+    previous = current;
+    current = next;
+  }
+  return energy;
+}
+
 /**
  * Returns the geometric mean of the horizontal and vertical second-derivative energies. Scope shake blurs along one
  * axis, which lowers a product more than it lowers a sum.
@@ -19,17 +38,11 @@ function computeSharpness(luma: Uint8Array, sidePx: number): number {
   'worklet';
   let horizontalEnergy = 0;
   let verticalEnergy = 0;
-  for (let rowIndex = 1; rowIndex < sidePx - 1; rowIndex++) {
-    const rowEnd = (rowIndex + 1) * sidePx - 1;
-    for (let index = rowIndex * sidePx + 1; index < rowEnd; index++) {
-      const doubledCenter = 2 * luma[index];
-      const horizontal = luma[index - 1] + luma[index + 1] - doubledCenter;
-      const vertical = luma[index - sidePx] + luma[index + sidePx] - doubledCenter;
-      horizontalEnergy += horizontal * horizontal;
-      verticalEnergy += vertical * vertical;
-    }
+  for (let lineIndex = LINE_SPACING_PX / 2; lineIndex < sidePx; lineIndex += LINE_SPACING_PX) {
+    horizontalEnergy += computeLineEnergy(luma, lineIndex * sidePx, 1, sidePx);
+    verticalEnergy += computeLineEnergy(luma, lineIndex, sidePx, sidePx);
   }
-  return Math.sqrt(horizontalEnergy * verticalEnergy) / luma.length;
+  return Math.sqrt(horizontalEnergy * verticalEnergy);
 }
 
 export function analyzeSharpness(frame: CameraFrame, request: SharpnessRequest): SharpnessAnalysis {

@@ -6,7 +6,7 @@ export type ClipInput = { input: Input; videoTrack: InputVideoTrack; sizeBytes: 
 
 /** Opens the clip at `path` for the duration of `readClip`. Only the bytes that `readClip` requests are loaded. */
 export async function withClipInput<Result>(
-  fileSystem: FileSystem,
+  fileSystem: Pick<FileSystem, 'getFileInfo' | 'openFile'>,
   path: FilePath,
   readClip: (clip: ClipInput) => Promise<Result>,
 ): Promise<Result> {
@@ -16,7 +16,12 @@ export async function withClipInput<Result>(
   const handle = await fileSystem.openFile(path);
   const input = new Input({
     formats: [MP4, QTFF],
-    source: new CustomSource({ getSize: () => sizeBytes, read: (start, end) => handle.readBytes(start, end - start) }),
+    source: new CustomSource({
+      getSize: () => sizeBytes,
+      read: (start, end) => handle.readBytes(start, end - start),
+      // Each packet is read once, so a cache would only keep it in memory.
+      maxCacheSize: 0,
+    }),
   });
   try {
     const videoTrack = await input.getPrimaryVideoTrack();

@@ -7,7 +7,10 @@ import type { FileHandle, FilePath, FileSystem } from '@/lib/services/fileSystem
 const YIELD_INTERVAL_BYTES = 256 * 1024;
 
 /** Without `appLifecycle`, writing pauses while an Android app is in the background. */
-export type ClipStorage = { fileSystem: FileSystem; appLifecycle?: AppLifecycle };
+export type ClipStorage = {
+  fileSystem: Pick<FileSystem, 'getFileInfo' | 'openFile' | 'moveFile' | 'deleteFile' | 'getFreeBytes'>;
+  appLifecycle?: AppLifecycle;
+};
 
 /** A fragmented file stays readable when it is truncated. A plain one is what photo libraries and players expect. */
 export type ClipTarget = { path: FilePath; isFragmented: boolean };

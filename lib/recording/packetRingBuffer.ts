@@ -1,7 +1,7 @@
 import type { MediaPacket } from '@/lib/services/packetEncoder';
 
 /** Bounds memory when an encoder overshoots its bit rate. Eleven seconds of 4K at the requested rate is 62 MB. */
-export const MAX_VIDEO_BYTES = 66e6;
+const MAX_VIDEO_BYTES = 66e6;
 
 /** Audio outlives the retention by this much, because video is kept back to a key frame and arrives later. */
 const AUDIO_MARGIN_US = 1_500_000;

@@ -7,6 +7,7 @@ const BOX_HEADER_BYTES = 8;
 const FRAGMENTED_FILE_BOX_TYPES = ['ftyp', 'moov', 'moof'];
 
 async function isClipFragmented(fileSystem: FileSystem, path: FilePath): Promise<boolean> {
+  if ((await fileSystem.getFileInfo(path)) === null) return false;
   const handle = await fileSystem.openFile(path);
   try {
     let offset = 0;
@@ -23,8 +24,6 @@ async function isClipFragmented(fileSystem: FileSystem, path: FilePath): Promise
 
 /** Completes a clip whose writing was interrupted. Rejects when the file holds no playable video. */
 export async function recoverClip(fileSystem: FileSystem, path: FilePath): Promise<ClipInfo> {
-  const clipInfo = await readClipInfo(fileSystem, path);
-  if (!(await isClipFragmented(fileSystem, path))) return clipInfo;
-  await defragmentClip({ fileSystem }, path);
+  if (await isClipFragmented(fileSystem, path)) await defragmentClip({ fileSystem }, path);
   return readClipInfo(fileSystem, path);
 }

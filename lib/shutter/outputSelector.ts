@@ -22,7 +22,7 @@ export type OutputSelector = {
   /** Selects an output for `kind`, and defers changes of settings until every hold has been released. */
   holdOutput: (kind: CaptureKind) => Unsubscribe;
   /** Overrides the Photos/Clip setting until it is set to `null`. */
-  setTrapKind: (kind: CaptureKind | null) => void;
+  setKindOverride: (kind: CaptureKind | null) => void;
   disablePreroll: (cause: unknown) => Promise<void>;
 };
 
@@ -43,7 +43,7 @@ export function createOutputSelector(dependencies: OutputSelectorDependencies): 
     prerollStatus: 'available',
   }));
   const holds = new Set<{ kind: CaptureKind }>();
-  let trapKind: CaptureKind | null = null;
+  let kindOverride: CaptureKind | null = null;
 
   function getConditions(): OutputConditions {
     return {
@@ -58,7 +58,7 @@ export function createOutputSelector(dependencies: OutputSelectorDependencies): 
   function reconcileOutput(): void {
     const newestHold = [...holds].at(-1);
     if (newestHold && canKeepOutput(store.getState().output, newestHold.kind, getConditions())) return;
-    const kind = newestHold?.kind ?? trapKind ?? settings.store.getState().prerollOutput;
+    const kind = newestHold?.kind ?? kindOverride ?? settings.store.getState().prerollOutput;
     const output = selectCameraOutput(kind, getConditions());
     if (shallow(output, store.getState().output)) return;
     store.setState({ output });
@@ -109,8 +109,8 @@ export function createOutputSelector(dependencies: OutputSelectorDependencies): 
         reconcileOutput();
       };
     },
-    setTrapKind(kind) {
-      trapKind = kind;
+    setKindOverride(kind) {
+      kindOverride = kind;
       reconcileOutput();
     },
     disablePreroll,

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Capture } from '@/lib/captures/capture';
 import type { AddListener } from '@/lib/events/emitter';
-import type { ReadonlyStore } from '@/lib/events/store';
+import { subscribeToValue, type ReadonlyStore } from '@/lib/events/store';
 import { createFrameHistory, type FrameHistoryDependencies } from '@/lib/recording/frameHistory';
 import { createPrerollEncoder } from '@/lib/recording/prerollEncoder';
 import type { PacketEncoder } from '@/lib/services/packetEncoder';
@@ -58,6 +58,13 @@ export function createShutterController(dependencies: Dependencies): ShutterCont
   const runner = createCaptureRunner({ ...dependencies, scheduler, frameHistory });
   const openCaptures = createOpenCaptures({ store, runner, notifier });
   const selfTimer = createSelfTimer((timerEndsAtMs) => store.setState({ timerEndsAtMs }));
+  let trapOutput: TrapOutput | null = null;
+
+  /** A recording keeps its profile between the files of a clip that a reconfiguration splits. */
+  function applyKindOverride(): void {
+    const isRecording = store.getState().recording !== null;
+    outputSelector.setKindOverride(isRecording || trapOutput === 'untilLeaves' ? 'clip' : trapOutput);
+  }
 
   function handleBlock(block: CaptureBlock | null): void {
     if (block !== null) {
@@ -121,6 +128,7 @@ export function createShutterController(dependencies: Dependencies): ShutterCont
   outputSelector.store.subscribe((state) =>
     store.setState({ isPrerollAvailable: state.prerollStatus === 'available' }),
   );
+  subscribeToValue(store, (state) => state.recording, applyKindOverride);
   monitorCaptureBlock({ ...dependencies, outputSelector }, handleBlock);
 
   return {
@@ -135,7 +143,10 @@ export function createShutterController(dependencies: Dependencies): ShutterCont
       if (!isTimerEnabled) selfTimer.cancelTimer();
       store.setState({ isTimerEnabled });
     },
-    setTrapOutput: (output) => outputSelector.setTrapKind(output === 'untilLeaves' ? 'clip' : output),
+    setTrapOutput(output) {
+      trapOutput = output;
+      applyKindOverride();
+    },
     captureForTrap,
     addCaptureListener: openCaptures.addStartListener,
   };

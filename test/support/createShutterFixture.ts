@@ -14,6 +14,22 @@ import { createFakeThumbnailGenerator } from '@/test/fakes/fakeThumbnailGenerato
 
 import { createCameraFixture } from './createCameraFixture';
 
+function delayNextCall(mockFunction, delayMs) {
+  const implementation = mockFunction.getMockImplementation();
+  mockFunction.mockImplementationOnce(async (...parameters) => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    return implementation(...parameters);
+  });
+}
+
+function rejectProfile({ startSession }, profile) {
+  const implementation = startSession.getMockImplementation();
+  startSession.mockImplementation(async (configuration) => {
+    if (configuration.output.profile === profile) throw new Error(`the ${profile} profile is not supported`);
+    return implementation(configuration);
+  });
+}
+
 /** A `ShutterController` with the real camera, thermal and captures controllers, on fakes. Requires fake timers. */
 export async function createShutterFixture(settings = {}) {
   const cameraFixture = await createCameraFixture({ settings: { fringeCorrection: false, ...settings } });
@@ -43,6 +59,8 @@ export async function createShutterFixture(settings = {}) {
     shutter,
     /** Taps the shutter and returns the capture's completion. */
     tapShutter: (press = {}) => shutter.pressShutter({ source: 'manual', ...press }).completion,
+    delayNextCall,
+    rejectProfile: (profile) => rejectProfile(cameraFixture.cameraSession, profile),
     listMessages: () => cameraFixture.notices.map((notice) => notice.message),
     listStartedOutputs: () => cameraFixture.cameraSession.startSession.mock.calls.map(([{ output }]) => output),
   };

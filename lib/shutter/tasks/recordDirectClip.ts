@@ -23,7 +23,7 @@ type Request = { plan: ClipPlan; stopSignal: StopSignal };
 
 async function runRecorder(videoRecorder: VideoRecorder, path: FilePath, { plan, stopSignal }: Request): Promise<void> {
   const pendingRecording = videoRecorder.startRecording(path, (error) => {
-    console.warn('The recorder ended without a stopRecording call', error);
+    if (error !== null) console.warn(`The recorder failed while writing ${path}`, error);
     stopSignal.requestStop('cameraError');
   });
   const recording = await pTimeout(pendingRecording, RECORDER_TIMEOUT);

@@ -24,6 +24,7 @@ export async function recordPrerollClip(
   const pressUs = stream.getTimestampUs(trigger.pressedAtMs);
   const startUs = findClipStartUs(stream, pressUs - Math.min(prerollMs, plan.maxPrerollMs) * 1000);
   const endUs = Math.min(pressUs + plan.postrollMs * 1000, startUs + plan.maxDurationMs * 1000);
+  const lastUs = endUs - FRAME_DURATION_US / 2;
   const isFragmented = plan.postrollMs > MAX_UNFRAGMENTED_POSTROLL_MS;
   const file = context.writer.allocateFile(getClipExtension(stream.audioFormat), stream.getEpochMs(startUs));
   const exposureFields = getExposureFields(context.exposureControl.getExposure());
@@ -34,11 +35,11 @@ export async function recordPrerollClip(
     stream,
     mountRotation,
     startUs,
-    lastUs: endUs - FRAME_DURATION_US / 2,
+    lastUs,
     stopped: stopSignal.stopped,
   });
-  const [{ status }] = await Promise.allSettled([written]);
-  if (status === 'fulfilled') stopSignal.requestStop('durationCap');
+  await Promise.allSettled([written]);
+  if (stream.getTimestampUs(Date.now()) >= lastUs) stopSignal.requestStop('durationCap');
 
   const pendingDetails = written.then(async ({ size, durationMs }) => {
     if (isFragmented) await defragmentClip(context, file.path);
