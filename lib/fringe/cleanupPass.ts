@@ -1,0 +1,66 @@
+import type { Size } from '@/lib/geometry/rect';
+
+import type { ShaderPass } from './skia/shaderPass';
+
+const MIN_RADIUS_PX = 14;
+const RADIUS_PER_LONG_SIDE = 1 / 280;
+
+/**
+ * Compares a pixel with pairs of samples on opposite sides of it. Where green shows a strong edge between the two, the
+ * pixel's chroma should lie between theirs, and any excess is fringe. An object that is really purple or green supplies
+ * one of the samples, and a thin line has no edge between its two sides, so both keep their colour.
+ */
+const CLEANUP_SKSL = `
+uniform shader source;
+uniform float radius;
+
+const int PAIR_COUNT = 8;
+// Each pair is turned by 67.5 degrees and is closer than the one before.
+const float2x2 NEXT_PAIR = 0.84 * float2x2(0.3827, 0.9239, -0.9239, 0.3827);
+const float MAX_CHANGE = 0.4;
+
+float2 getChroma(float3 color) {
+  return color.rb - color.g;
+}
+
+// Returns 1 from violet to magenta and for their complements, the greens, and 0 for red, yellow, cyan and blue.
+float weighFringeHue(float2 chroma) {
+  float redShare = chroma.x * sign(chroma.y) / (abs(chroma.x) + abs(chroma.y) + 0.001);
+  return smoothstep(0.0, 0.15, redShare) * (1 - smoothstep(0.6, 0.72, redShare));
+}
+
+// Returns 1 across an edge between a highlight and a much darker area.
+float weighEdge(float firstGreen, float secondGreen) {
+  return smoothstep(0.6, 0.8, max(firstGreen, secondGreen)) * smoothstep(0.2, 0.4, abs(firstGreen - secondGreen));
+}
+
+half4 main(float2 point) {
+  float3 color = source.eval(point).rgb;
+  float2 chroma = getChroma(color);
+  float hueWeight = weighFringeHue(chroma);
+  if (hueWeight > 0) {
+    float2 excessSum = float2(0);
+    float weightSum = 0;
+    float2 offset = float2(radius, 0);
+    for (int pairIndex = 0; pairIndex < PAIR_COUNT; pairIndex++) {
+      float3 first = source.eval(point + offset).rgb;
+      float3 second = source.eval(point - offset).rgb;
+      // The range includes neutral, so that the pass only ever removes colour.
+      float2 minChroma = min(min(getChroma(first), getChroma(second)), 0);
+      float2 maxChroma = max(max(getChroma(first), getChroma(second)), 0);
+      float weight = weighEdge(first.g, second.g);
+      excessSum += weight * (chroma - clamp(chroma, minChroma, maxChroma));
+      weightSum += weight;
+      offset = NEXT_PAIR * offset;
+    }
+    color.rb -= hueWeight * clamp(excessSum / max(weightSum, 1), -MAX_CHANGE, MAX_CHANGE);
+  }
+  return half4(color, 1);
+}`;
+
+/** Removes the purple and green fringes of axial aberration, which no displacement explains. */
+export function createCleanupPass(photoSize: Size): ShaderPass {
+  'worklet';
+  const radiusPx = Math.max(MIN_RADIUS_PX, RADIUS_PER_LONG_SIDE * Math.max(photoSize.width, photoSize.height));
+  return { sksl: CLEANUP_SKSL, uniforms: [radiusPx], reachPx: radiusPx };
+}

@@ -1,0 +1,39 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { Point } from '@/lib/geometry/rect';
+
+import { createAlignmentPass } from './alignmentPass';
+import { estimateAberration } from './analysis/estimateAberration';
+import { isCleanImprovement, scoreFringes } from './analysis/scoreFringes';
+import { createCleanupPass } from './cleanupPass';
+import { getBounds, type SkiaApi } from './skia/images';
+import type { ShaderPass } from './skia/shaderPass';
+
+const MIN_EDGE_POINT_COUNT = 18;
+/** Every third edge point is withheld from the fit and used for scoring. */
+const VALIDATION_INTERVAL = 3;
+/** A fit that displaces a channel by more than this share of the long side does not describe a lens. */
+const MAX_REACH_PER_LONG_SIDE = 0.015;
+
+/** Returns the passes that improve `photo`, in order. None means that the photo stays unchanged. */
+export function planCorrection(skia: SkiaApi, photo: SkImage, edgePoints: Point[]): ShaderPass[] {
+  'worklet';
+  if (edgePoints.length < MIN_EDGE_POINT_COUNT) return [];
+  const fitPoints = edgePoints.filter((_, index) => index % VALIDATION_INTERVAL !== 0);
+  const validationPoints = edgePoints.filter((_, index) => index % VALIDATION_INTERVAL === 0);
+
+  const bounds = getBounds(photo);
+  const alignmentPass = createAlignmentPass(estimateAberration(skia, photo, fitPoints), bounds);
+  const isFitPlausible = alignmentPass.reachPx <= MAX_REACH_PER_LONG_SIDE * Math.max(bounds.width, bounds.height);
+  const cleanupPass = createCleanupPass(bounds);
+
+  const acceptedPasses: ShaderPass[] = [];
+  let scores = scoreFringes(skia, photo, acceptedPasses, validationPoints);
+  for (const pass of isFitPlausible ? [alignmentPass, cleanupPass] : [cleanupPass]) {
+    const newScores = scoreFringes(skia, photo, [...acceptedPasses, pass], validationPoints);
+    if (!isCleanImprovement(scores, newScores)) continue;
+    acceptedPasses.push(pass);
+    scores = newScores;
+  }
+  return acceptedPasses;
+}
