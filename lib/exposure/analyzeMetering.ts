@@ -12,7 +12,7 @@ import {
   type PixelSpan,
 } from './patchStatistics';
 
-const PATCH_SIZE = 48;
+const PATCH_SIZE = 40;
 
 /** Excludes the rim, which is dim and colour-fringed, and tolerates a slightly misplaced circle. */
 const METERED_RADIUS_RATIO = 0.9;

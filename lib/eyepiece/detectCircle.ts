@@ -34,6 +34,10 @@ export type CircleDetection = { status: 'found'; circle: Circle } | { status: 'n
 type Sample = Point & { level: number };
 type Candidate = { circle: PixelCircle; rimContrast: number };
 
+function hasDarkCorner({ luma, size: { width } }: CircleSearchImage): boolean {
+  return [0, width - 1, luma.length - width, luma.length - 1].some((index) => luma[index] <= MAX_VIGNETTE_LEVEL);
+}
+
 function sampleGrid({ luma, size }: CircleSearchImage): Sample[] {
   const samples: Sample[] = [];
   for (let y = 1; y < size.height; y += GRID_STEP_PX) {
@@ -83,13 +87,13 @@ function computeRimContrast({ luma, size: { width, height } }: CircleSearchImage
 
 /** Finds the bright circle of an eyepiece in its black vignette. The frame may cut the circle off. */
 export function detectCircle(image: CircleSearchImage): CircleDetection {
+  if (!hasDarkCorner(image)) return { status: 'noVignette' };
   const { width, height } = image.size;
   const shortSide = Math.min(width, height);
   const samples = sampleGrid(image);
   const sortedLevels = Uint8Array.from(samples, (sample) => sample.level).sort();
   const darkLevel = sortedLevels[Math.floor(samples.length * 0.01)];
   const contrast = sortedLevels[Math.floor(samples.length * 0.97)] - darkLevel;
-  if (darkLevel > MAX_VIGNETTE_LEVEL) return { status: 'noVignette' };
   if (contrast < MIN_CONTRAST_LEVELS) return { status: 'inconclusive' };
 
   const thresholds = THRESHOLD_RATIOS.map((ratio) => darkLevel + Math.max(MIN_THRESHOLD_LEVELS, ratio * contrast));

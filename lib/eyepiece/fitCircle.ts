@@ -1,6 +1,6 @@
 import type { Point } from '@/lib/geometry/rect';
 
-const HYPOTHESIS_COUNT = 48;
+const HYPOTHESIS_COUNT = 36;
 const INLIER_TOLERANCE_PX = 1.5;
 
 /** Index spacings of the three points of a hypothesis, as shares of the list: a whole rim, a half and a third. */

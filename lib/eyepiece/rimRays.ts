@@ -2,7 +2,7 @@ import type { Point } from '@/lib/geometry/rect';
 
 import type { CircleSearchImage } from './sampleCircleSearch';
 
-const RAY_COUNT = 120;
+const RAY_COUNT = 96;
 
 /** A shorter dark run is a twig or a shadow, unless it reaches the edge of the frame. */
 const MIN_DARK_RUN_PX = 8;
