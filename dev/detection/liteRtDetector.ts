@@ -9,11 +9,18 @@ function printRuntimeError(line: string): void {
   if (!/^(INFO|WARNING):/.test(line)) console.error(line);
 }
 
-/** Runs the bundled model in LiteRT.js. `modelSource` is a URL or the file's bytes. */
-export async function loadLiteRtDetector(wasmDirectory: string, modelSource: string | Uint8Array): Promise<Detector> {
+async function loadRuntime(wasmDirectory: string): Promise<void> {
   // The loader takes its Emscripten options from the global `Module`.
   Object.assign(globalThis, { Module: { printErr: printRuntimeError } });
-  await (getGlobalLiteRtPromise() ?? loadLiteRt(wasmDirectory));
+  // It also prints a stack trace when WebGPU, which is not used here, is missing, and has no option to prevent that.
+  const { warn } = console;
+  console.warn = () => {};
+  await loadLiteRt(wasmDirectory).finally(() => Object.assign(console, { warn }));
+}
+
+/** Runs the bundled model in LiteRT.js. `modelSource` is a URL or the file's bytes. */
+export async function loadLiteRtDetector(wasmDirectory: string, modelSource: string | Uint8Array): Promise<Detector> {
+  await (getGlobalLiteRtPromise() ?? loadRuntime(wasmDirectory));
   const model = await loadAndCompile(modelSource, { accelerator: 'wasm' });
   return {
     async detect(frame) {

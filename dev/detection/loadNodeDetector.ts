@@ -22,6 +22,5 @@ function importScripts(scriptPath: string): void {
 export async function loadNodeDetector(): Promise<Detector> {
   // LiteRT.js loads only in a page or a web worker, so Node is given the worker globals that it reads.
   Object.assign(globalThis, { self: globalThis, importScripts });
-  globalThis.navigator ??= {} as Navigator;
   return loadLiteRtDetector(`${WASM_DIRECTORY}/`, new Uint8Array(readFileSync(MODEL_PATH)));
 }

@@ -7,6 +7,7 @@ import {
   intersectRects,
   type Rect,
 } from '@/lib/geometry/rect';
+import { interpolateRects } from '@/lib/geometry/rectTransforms';
 import type { Detection } from '@/lib/services/detector';
 
 import { ANCHOR_COUNT, BIRD_CLASS_INDEX, CLASS_COUNT } from './detectorModel';
@@ -24,7 +25,7 @@ const SIZE_SCALE = 5;
 /** Low, because the tracker re-examines a weak detection in a closer crop before it shows a box. */
 const MIN_CONFIDENCE = 0.1;
 const MAX_OVERLAP = 0.5;
-const MAX_DETECTION_COUNT = 10;
+const MAX_CANDIDATE_COUNT = 40;
 
 /** Encodings and anchors are both ordered centre y, centre x, height, width. */
 function decodeBox(encodings: Uint8Array, anchorIndex: number): Rect {
@@ -38,7 +39,22 @@ function decodeBox(encodings: Uint8Array, anchorIndex: number): Rect {
   return intersectRects(box, FULL_FRAME);
 }
 
-/** Converts the model's raw outputs to bird boxes, highest confidence first, with non-maximum suppression. */
+/** Non-maximum suppression with box voting: overlapping boxes become their confidence-weighted mean. */
+function mergeDuplicates(sortedDetections: Detection[]): Detection[] {
+  const groups: (Detection & { weight: number })[] = [];
+  for (const { box, confidence } of sortedDetections) {
+    const group = groups.find((other) => computeIntersectionOverUnion(other.box, box) > MAX_OVERLAP);
+    if (group === undefined) {
+      groups.push({ box, confidence, weight: confidence });
+    } else {
+      group.weight += confidence;
+      group.box = interpolateRects(group.box, box, confidence / group.weight);
+    }
+  }
+  return groups.map(({ box, confidence }) => ({ box, confidence }));
+}
+
+/** Converts the model's raw outputs to bird boxes, highest confidence first. */
 export function decodeDetections(encodings: Uint8Array, scores: Uint8Array): Detection[] {
   if (encodings.length !== ANCHOR_COUNT * 4 || scores.length !== ANCHOR_COUNT * CLASS_COUNT) {
     throw new Error(
@@ -53,12 +69,10 @@ export function decodeDetections(encodings: Uint8Array, scores: Uint8Array): Det
   }
   candidates.sort((first, second) => second.confidence - first.confidence);
 
-  const detections: Detection[] = [];
-  for (const { anchorIndex, confidence } of candidates) {
-    const box = decodeBox(encodings, anchorIndex);
-    const isDuplicate = detections.some((detection) => computeIntersectionOverUnion(detection.box, box) > MAX_OVERLAP);
-    if (computeArea(box) > 0 && !isDuplicate) detections.push({ box, confidence });
-    if (detections.length === MAX_DETECTION_COUNT) break;
-  }
-  return detections;
+  return mergeDuplicates(
+    candidates
+      .slice(0, MAX_CANDIDATE_COUNT)
+      .map(({ anchorIndex, confidence }) => ({ box: decodeBox(encodings, anchorIndex), confidence }))
+      .filter(({ box }) => computeArea(box) > 0),
+  );
 }

@@ -12,19 +12,18 @@ import {
 } from '@/lib/trap/analyzeZoneMotion';
 
 import type { InferencePlan } from './inferencePlan';
-import { sampleKeyframe, type Keyframe } from './template/keyframe';
-import { createTemplate, matchTemplate, type Template, type TemplateMatch } from './template/template';
+import { matchTemplate, type TemplateMatch } from './template/matchTemplate';
+import { learnFromDetection, sampleKeyframe, type Keyframe, type Template } from './template/template';
 
-/** Below this, the best match is unrelated to the bird, and the box stays where it was. */
-const MIN_MOVING_CORRELATION = 0.3;
 /** The share of the previous frame's displacement that is expected again. Flight repeats it and shake does not. */
 const MOMENTUM = 0.5;
+const NO_DISPLACEMENT = { x: 0, y: 0 };
 
 /**
- * The bird to follow. A new `id` moves the search to `box` and, unless `keyframeBox` is `null`, cuts a new template
- * from that part of the latest detector input.
+ * The bird to follow. A new `revision` moves the search to `box` and, unless `keyframeBox` is `null`, learns that part
+ * of the latest detector input. A new `trackId` is another bird.
  */
-export type TemplateTarget = { id: number; box: Rect; keyframeBox: Rect | null };
+export type TemplateTarget = { trackId: number; revision: number; box: Rect; keyframeBox: Rect | null };
 
 /** Each `id` is answered once, on the first frame at or after `dueAtMs`. */
 export type InferenceRequest = InferencePlan & { id: number; rotation: Rotation };
@@ -38,14 +37,14 @@ export type TrackingRequest = {
 export type DetectorInput = { request: InferenceRequest; rgb: Uint8Array };
 
 export type TrackingAnalysis = {
-  match: (TemplateMatch & { targetId: number }) | null;
+  match: (TemplateMatch & { target: TemplateTarget }) | null;
   motion: ZoneMotionAnalysis | null;
   detectorInput: DetectorInput | null;
   /** Reported on every frame, so that a request whose frame failed in a later analysis is not waited for. */
   answeredInferenceId: number;
 };
 
-type Follower = { targetId: number; template: Template; box: Rect; displacement: Point };
+type Follower = { target: TemplateTarget; template: Template; box: Rect; displacement: Point };
 
 export type TrackingAnalysisState = {
   follower: Follower | null;
@@ -59,24 +58,29 @@ export function createTrackingAnalysisState(): TrackingAnalysisState {
   return { follower: null, keyframe: null, motion: createZoneMotionState(), answeredInferenceId: 0 };
 }
 
-function applyTarget(frame: CameraFrame, target: TemplateTarget, state: TrackingAnalysisState): Follower | null {
+export function isSameTarget(first: TemplateTarget, second: TemplateTarget): boolean {
   'worklet';
-  const { follower, keyframe } = state;
-  if (follower?.targetId === target.id) return follower;
-  const template =
-    keyframe && target.keyframeBox ? createTemplate(keyframe, target.keyframeBox, frame.size) : follower?.template;
-  if (template === undefined) return null;
-  return { targetId: target.id, template, box: target.box, displacement: follower?.displacement ?? { x: 0, y: 0 } };
+  return first.trackId === second.trackId && first.revision === second.revision;
+}
+
+function applyTarget(target: TemplateTarget, { follower, keyframe }: TrackingAnalysisState): Follower | null {
+  'worklet';
+  if (follower !== null && isSameTarget(follower.target, target)) return follower;
+  const previous = follower?.target.trackId === target.trackId ? follower : null;
+  let template = previous && previous.template;
+  if (keyframe && target.keyframeBox) template = learnFromDetection(template, keyframe, target.keyframeBox);
+  return template && { target, template, box: target.box, displacement: previous?.displacement ?? NO_DISPLACEMENT };
 }
 
 function advanceFollower(frame: CameraFrame, follower: Follower): TrackingAnalysis['match'] {
   'worklet';
-  const { box, displacement } = follower;
+  const { box, displacement, template } = follower;
   const expectedBox = translateRect(box, { x: displacement.x * MOMENTUM, y: displacement.y * MOMENTUM });
-  const match = matchTemplate(frame, follower.template, expectedBox);
-  if (match.correlation >= MIN_MOVING_CORRELATION) follower.box = match.box;
-  follower.displacement = computeCenterOffset(box, follower.box);
-  return { targetId: follower.targetId, box: follower.box, correlation: match.correlation };
+  const match = matchTemplate(frame, template, expectedBox) ?? { box, correlation: 0, template };
+  follower.box = match.box;
+  follower.template = match.template;
+  follower.displacement = computeCenterOffset(box, match.box);
+  return { target: follower.target, box: match.box, correlation: match.correlation };
 }
 
 function sampleDetectorInput(
@@ -100,7 +104,7 @@ export function analyzeTracking(
 ): TrackingAnalysis {
   'worklet';
   // The target is applied first: its template comes from the keyframe that a new detector input replaces.
-  state.follower = request.target && applyTarget(frame, request.target, state);
+  state.follower = request.target && applyTarget(request.target, state);
   return {
     match: state.follower && advanceFollower(frame, state.follower),
     motion: request.motion && analyzeZoneMotion(frame, request.motion, state.motion),

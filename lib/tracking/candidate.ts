@@ -5,7 +5,7 @@ import type { Detection } from '@/lib/services/detector';
 const MIN_CANDIDATE_CONFIDENCE = 0.15;
 /** A detection above this confidence is evidence for a bird, and one below it is evidence against. */
 const NEUTRAL_CONFIDENCE = 0.35;
-const CONFIRMING_EVIDENCE = 0.4;
+const CONFIRMING_EVIDENCE = 0.3;
 const REJECTING_EVIDENCE = -0.1;
 /** A tap this far outside a box, in box sizes from its centre, still selects it. */
 const TAP_TOLERANCE_SCALE = 2;

@@ -1,9 +1,9 @@
-import type { Rect } from '@/lib/geometry/rect';
+import { createCenteredRect, getRectCenter, type Rect } from '@/lib/geometry/rect';
 import { computeCenterOffset, interpolateRects, translateRect } from '@/lib/geometry/rectTransforms';
 import { clampValue } from '@/lib/geometry/scalar';
 import type { Detection } from '@/lib/services/detector';
 
-import type { TemplateTarget, TrackingAnalysis } from './analyzeTracking';
+import { isSameTarget, type TemplateTarget, type TrackingAnalysis } from './analyzeTracking';
 import { associateDetection } from './associateDetection';
 import type { InferencePlan, InferenceResult } from './inferencePlan';
 import { computeOverlap, createCropAround, type View } from './view';
@@ -28,6 +28,8 @@ const CROP_SCALES = [2, 1.6, 2.4];
 const LOST_CROP_SCALES = [2.4, 4];
 
 const BOX_WEIGHT_DECAY = 0.85;
+/** A wingbeat is faster than the detector, so the size never follows one detection completely. */
+const MAX_SIZE_GAIN = 0.5;
 const CONFIDENCE_SMOOTHING = 0.3;
 const MIN_NEIGHBOR_CONFIDENCE = 0.3;
 const MAX_NEIGHBOR_OVERLAP = 0.3;
@@ -59,7 +61,7 @@ export function createTrack(detection: Detection, timestampMs: number): TrackSta
     confidence,
     correlation: 0,
     boxWeight: computeDetectionWeight(detection),
-    target: { id: timestampMs, box, keyframeBox: box },
+    target: { trackId: timestampMs, revision: 0, box, keyframeBox: box },
     neighbors: [],
     inferenceCount: 0,
     detectedAtMs: timestampMs,
@@ -78,7 +80,7 @@ export function updateTrack(
   timestampMs: number,
 ): TrackState | null {
   // A frame that was in flight when the target changed still answers the previous target.
-  const { box, correlation } = match?.targetId === track.target.id ? match : track;
+  const { box, correlation } = match !== null && isSameTarget(match.target, track.target) ? match : track;
   const seenAtMs = correlation >= MATCHED_CORRELATION ? timestampMs : track.seenAtMs;
   if (timestampMs - seenAtMs > TRACK_LOSS_TIMEOUT_MS || timestampMs - track.detectedAtMs > DETECTION_TIMEOUT_MS) {
     return null;
@@ -117,7 +119,11 @@ export function applyTrackResult(
   const similarity = clampValue((examined.correlation - 0.8) / (0.95 - 0.8), 0, 1);
   const detectionWeight = computeDetectionWeight(detection);
   const boxWeight = track.boxWeight * BOX_WEIGHT_DECAY * similarity ** 2 + detectionWeight;
-  const keyframeBox = interpolateRects(examined.box, detection.box, detectionWeight / boxWeight);
+  const gain = detectionWeight / boxWeight;
+  const keyframeBox = createCenteredRect(
+    getRectCenter(interpolateRects(examined.box, detection.box, gain)),
+    interpolateRects(examined.box, detection.box, Math.min(gain, MAX_SIZE_GAIN)),
+  );
   const wasFollowed = computeOverlap(examined.box, detection.box) >= 0.5;
   const box = wasFollowed ? translateRect(keyframeBox, computeCenterOffset(examined.box, track.box)) : keyframeBox;
   return {
@@ -125,7 +131,7 @@ export function applyTrackResult(
     box,
     confidence: track.confidence + (detection.confidence - track.confidence) * CONFIDENCE_SMOOTHING,
     boxWeight,
-    target: { id: track.target.id + 1, box, keyframeBox },
+    target: { ...track.target, revision: track.target.revision + 1, box, keyframeBox },
     neighbors: detections
       .filter((other) => other.confidence >= MIN_NEIGHBOR_CONFIDENCE)
       .map((other) => other.box)
@@ -139,6 +145,6 @@ export function applyTrackResult(
 /** Moves the track to where `mapRect` puts it after a zoom or profile change. The template is kept. */
 export function remapTrack(track: TrackState, mapRect: (rect: Rect) => Rect): TrackState {
   const box = mapRect(track.box);
-  const target = { id: track.target.id + 1, box, keyframeBox: null };
+  const target = { ...track.target, revision: track.target.revision + 1, box, keyframeBox: null };
   return { ...track, box, target, neighbors: track.neighbors.map(mapRect) };
 }

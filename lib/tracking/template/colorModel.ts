@@ -1,20 +1,21 @@
-import { containsPoint, intersectRects, type Rect, type Size } from '@/lib/geometry/rect';
+import type { Rect } from '@/lib/geometry/rect';
 import { inflateRect } from '@/lib/geometry/rectTransforms';
 
-import type { ScoreMap } from './correlation';
-import { cropKeyframe, type Keyframe } from './keyframe';
+import { cropPatch, type FramePatch } from './framePatch';
 
 const BIN_COUNT = 512;
-const BIRD_SAMPLE_SIDE = 12;
-const SURROUND_SAMPLE_SIDE = 18;
-/** The corners of a box are mostly background, so the bird's colours are taken from its middle. */
-const BIRD_SCALE = 0.8;
+const SAMPLE_SIDE = 16;
 const SURROUND_SCALE = 2;
-/** Added to each bin's share of the surround, so that a colour seen once is not taken for the bird's. */
-const SURROUND_PRIOR = 0.004;
+/** In half box sizes from the centre. The corners of a box are mostly background, so the bird is taken as an ellipse. */
+const BIRD_RADIUS = 0.9;
+const SURROUND_RADIUS = 1.25;
+/** Added to each bin's surround count, so that a colour seen once is not taken for the bird's. */
+const SURROUND_PRIOR = 0.3;
+/** The surround has about four times as many samples as the bird. */
+const SURROUND_WEIGHT = 0.5;
 
-/** For each colour bin, the probability that a pixel of that colour belongs to the bird and not to its surround. */
-export type ColorModel = Float32Array;
+/** Pixel counts for each colour bin. */
+export type ColorModel = { bird: Float32Array; surround: Float32Array };
 
 /** Quantizes green and the two colour differences to 3 bits each. Plumage and habitat are rarely saturated. */
 function computeBin(rgb: Uint8Array, pixelIndex: number): number {
@@ -29,50 +30,43 @@ function computeBin(rgb: Uint8Array, pixelIndex: number): number {
   );
 }
 
-/** Returns each bin's share of the samples of `region` that are outside `excludedRegion`. */
-function computeHistogram(keyframe: Keyframe, region: Rect, side: number, excludedRegion: Rect | null): Float32Array {
+export function createColorModel(patch: FramePatch, box: Rect): ColorModel {
   'worklet';
-  const rgb = cropKeyframe(keyframe, region, { width: side, height: side });
-  const bins: number[] = [];
-  for (let index = 0; index < side * side; index++) {
-    const x = region.x + (((index % side) + 0.5) / side) * region.width;
-    const y = region.y + ((Math.floor(index / side) + 0.5) / side) * region.height;
-    if (excludedRegion === null || !containsPoint(excludedRegion, { x, y })) bins.push(computeBin(rgb, index));
+  const { rgb } = cropPatch(patch, inflateRect(box, SURROUND_SCALE), SAMPLE_SIDE);
+  const model = { bird: new Float32Array(BIN_COUNT), surround: new Float32Array(BIN_COUNT) };
+  const center = (SAMPLE_SIDE - 1) / 2;
+  const halfBoxSide = SAMPLE_SIDE / SURROUND_SCALE / 2;
+  for (let index = 0; index < SAMPLE_SIDE ** 2; index++) {
+    const radius = Math.hypot((index % SAMPLE_SIDE) - center, Math.floor(index / SAMPLE_SIDE) - center) / halfBoxSide;
+    if (radius < BIRD_RADIUS) model.bird[computeBin(rgb, index)] += 1;
+    if (radius > SURROUND_RADIUS) model.surround[computeBin(rgb, index)] += 1;
   }
-  const histogram = new Float32Array(BIN_COUNT);
-  for (const bin of bins) histogram[bin] += 1 / bins.length;
-  return histogram;
+  return model;
 }
 
-export function createColorModel(keyframe: Keyframe, box: Rect): ColorModel {
+/** Returns the mean probability that a pixel is the bird's, under a square of `boxSide` at each position in `window`. */
+export function scoreColors({ bird, surround }: ColorModel, window: FramePatch, boxSide: number): Float32Array {
   'worklet';
-  const surroundRegion = intersectRects(inflateRect(box, SURROUND_SCALE), keyframe.region);
-  const bird = computeHistogram(keyframe, inflateRect(box, BIRD_SCALE), BIRD_SAMPLE_SIDE, null);
-  const surround = computeHistogram(keyframe, surroundRegion, SURROUND_SAMPLE_SIDE, box);
-  return bird.map((share, bin) => share / (share + surround[bin] + SURROUND_PRIOR));
-}
-
-/** Returns the mean bird probability under a box of `boxSize` at each position in an RGB window. */
-export function scoreColors(model: ColorModel, rgb: Uint8Array, windowSize: Size, boxSize: Size): ScoreMap {
-  'worklet';
+  const { rgb, size: windowSize } = window;
   const stride = windowSize.width + 1;
   const integral = new Float32Array(stride * (windowSize.height + 1));
   for (let row = 1, pixelIndex = 0; row <= windowSize.height; row++) {
     let rowSum = 0;
     for (let index = row * stride + 1; index < (row + 1) * stride; index++) {
-      rowSum += model[computeBin(rgb, pixelIndex++)];
+      const bin = computeBin(rgb, pixelIndex++);
+      rowSum += bird[bin] / (bird[bin] + SURROUND_WEIGHT * surround[bin] + SURROUND_PRIOR);
       integral[index] = integral[index - stride] + rowSum;
     }
   }
 
-  const width = windowSize.width - boxSize.width + 1;
-  const height = windowSize.height - boxSize.height + 1;
+  const width = windowSize.width - boxSide + 1;
+  const height = windowSize.height - boxSide + 1;
   const values = new Float32Array(width * height);
   for (let position = 0; position < values.length; position++) {
     const top = Math.floor(position / width) * stride + (position % width);
-    const bottom = top + boxSize.height * stride;
-    const sum = integral[bottom + boxSize.width] - integral[bottom] - integral[top + boxSize.width] + integral[top];
-    values[position] = sum / (boxSize.width * boxSize.height);
+    const bottom = top + boxSide * stride;
+    const sum = integral[bottom + boxSide] - integral[bottom] - integral[top + boxSide] + integral[top];
+    values[position] = sum / (boxSide * boxSide);
   }
-  return { width, height, values };
+  return values;
 }

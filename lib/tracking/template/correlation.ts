@@ -1,36 +1,33 @@
 import type { Point, Size } from '@/lib/geometry/rect';
+import { clampValue } from '@/lib/geometry/scalar';
 
 /** Values stored row by row. */
-export type Grid<Values> = Size & { values: Values };
+type Grid<Values> = Size & { values: Values };
 export type LumaPatch = Grid<Uint8Array>;
 
 /** One score for each position of a template's top left corner in a window. */
-export type ScoreMap = Grid<Float32Array>;
+type ScoreMap = Grid<Float32Array>;
 
 /** Added to each pixel's variance, so that a patch of plain sky correlates with nothing. */
 const NOISE_VARIANCE = 4;
 
-export function convertToLuma(rgb: Uint8Array, { width, height }: Size): LumaPatch {
+/** Subtracts the best-fitting plane from a square patch. A slope in brightness would match any horizon. */
+export function removeSlope(luma: Float32Array, side: number): LumaPatch {
   'worklet';
-  const values = new Uint8Array(width * height);
-  for (let index = 0, offset = 0; index < values.length; index++, offset += 3) {
-    values[index] = (77 * rgb[offset] + 150 * rgb[offset + 1] + 29 * rgb[offset + 2]) >> 8;
+  const center = (side - 1) / 2;
+  const squaredOffsetSum = (luma.length * (side ** 2 - 1)) / 12;
+  let slopeX = 0;
+  let slopeY = 0;
+  for (let index = 0; index < luma.length; index++) {
+    slopeX += (luma[index] * ((index % side) - center)) / squaredOffsetSum;
+    slopeY += (luma[index] * (Math.floor(index / side) - center)) / squaredOffsetSum;
   }
-  return { width, height, values };
-}
-
-/** Averages blocks of 2 x 2. Both sides of `patch` must be even. */
-export function halvePatch(patch: LumaPatch): LumaPatch {
-  'worklet';
-  const source = patch.values;
-  const width = patch.width / 2;
-  const values = new Uint8Array(source.length / 4);
-  for (let index = 0; index < values.length; index++) {
-    const upper = 2 * (Math.floor(index / width) * patch.width + (index % width));
-    const lower = upper + patch.width;
-    values[index] = (source[upper] + source[upper + 1] + source[lower] + source[lower + 1]) >> 2;
+  const values = new Uint8Array(luma.length);
+  for (let index = 0; index < luma.length; index++) {
+    const plane = slopeX * ((index % side) - center) + slopeY * (Math.floor(index / side) - center);
+    values[index] = clampValue(luma[index] - plane, 0, 255);
   }
-  return { width, height: patch.height / 2, values };
+  return { width: side, height: side, values };
 }
 
 /** Returns the normalized cross-correlation, -1 to 1, of `template` at each position in `window`. */
