@@ -1,8 +1,8 @@
 import type { CameraController } from 'react-native-vision-camera';
 
 import { createCenteredRect, getRectCenter, type Rect, type Size } from '@/lib/geometry/rect';
+import { mapRegionRectToFrame } from '@/lib/geometry/rectTransforms';
 import { invertRotation, rotateRect, rotateSize, type Rotation } from '@/lib/geometry/rotation';
-import { mapFrameRectToView } from '@/lib/geometry/viewSpace';
 import type { CameraControls, CaptureControls, CaptureState, LensCharacteristics } from '@/modules/camera-controls';
 
 /** The Camera2 state that the focus and exposure controls of one session share. */
@@ -40,7 +40,7 @@ export function createInteropSession(cameraControls: CameraControls, options: Op
       const { cropRegion } = cameraControls.getCaptureState();
       if (cropRegion === undefined) return undefined;
       const streamRect = computeStreamRect(cropRegion, rotateSize(frameSize, frameToBuffer));
-      return mapFrameRectToView(rotateRect(region, frameToBuffer), streamRect);
+      return mapRegionRectToFrame(rotateRect(region, frameToBuffer), streamRect);
     },
   };
 }
