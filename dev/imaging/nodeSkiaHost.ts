@@ -24,6 +24,5 @@ export function createNodeSkiaHost(fileSystem: Pick<FileSystem, 'readFile'>): Sk
         .resize({ ...outputSize, fit: 'fill' })
         .jpeg({ quality: 90 })
         .toBuffer(),
-    tileSidePx: 1024,
   };
 }

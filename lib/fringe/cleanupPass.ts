@@ -2,8 +2,8 @@ import type { Size } from '@/lib/geometry/rect';
 
 import type { ShaderPass } from './skia/shaderPass';
 
-const MIN_RADIUS_PX = 14;
-const RADIUS_PER_LONG_SIDE = 1 / 280;
+const MIN_RADIUS_PX = 28;
+const RADIUS_PER_LONG_SIDE = 1 / 144;
 
 /**
  * Compares a pixel with pairs of samples on opposite sides of it. Where green shows a strong edge between the two, the
@@ -14,10 +14,11 @@ const CLEANUP_SKSL = `
 uniform shader source;
 uniform float radius;
 
-const int PAIR_COUNT = 8;
-// Each pair is turned by 67.5 degrees and is closer than the one before.
-const float2x2 NEXT_PAIR = 0.84 * float2x2(0.3827, 0.9239, -0.9239, 0.3827);
+const int PAIR_COUNT = 12;
+// Each pair is turned by half the golden angle and is closer than the one before.
+const float2x2 NEXT_PAIR = 0.91 * float2x2(0.362, 0.932, -0.932, 0.362);
 const float MAX_CHANGE = 0.4;
+const float2 LUMA_WEIGHTS = float2(0.299, 0.114);
 
 float2 getChroma(float3 color) {
   return color.rb - color.g;
@@ -26,12 +27,12 @@ float2 getChroma(float3 color) {
 // Returns 1 from violet to magenta and for their complements, the greens, and 0 for red, yellow, cyan and blue.
 float weighFringeHue(float2 chroma) {
   float redShare = chroma.x * sign(chroma.y) / (abs(chroma.x) + abs(chroma.y) + 0.001);
-  return smoothstep(0.0, 0.15, redShare) * (1 - smoothstep(0.6, 0.72, redShare));
+  return smoothstep(-0.05, 0.1, redShare) * (1 - smoothstep(0.6, 0.72, redShare));
 }
 
 // Returns 1 across an edge between a highlight and a much darker area.
 float weighEdge(float firstGreen, float secondGreen) {
-  return smoothstep(0.6, 0.8, max(firstGreen, secondGreen)) * smoothstep(0.2, 0.4, abs(firstGreen - secondGreen));
+  return smoothstep(0.55, 0.75, max(firstGreen, secondGreen)) * smoothstep(0.2, 0.4, abs(firstGreen - secondGreen));
 }
 
 half4 main(float2 point) {
@@ -53,9 +54,12 @@ half4 main(float2 point) {
       weightSum += weight;
       offset = NEXT_PAIR * offset;
     }
-    color.rb -= hueWeight * clamp(excessSum / max(weightSum, 1), -MAX_CHANGE, MAX_CHANGE);
+    float2 excess = hueWeight * clamp(excessSum / max(weightSum, 1.5), -MAX_CHANGE, MAX_CHANGE);
+    color.rb -= excess;
+    // Restoring luma avoids a dark outline.
+    color += dot(excess, LUMA_WEIGHTS);
   }
-  return half4(color, 1);
+  return half4(saturate(color), 1);
 }`;
 
 /** Removes the purple and green fringes of axial aberration, which no displacement explains. */

@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { intersectRects, type Rect, type Size } from '@/lib/geometry/rect';
+import type { Rect, Size } from '@/lib/geometry/rect';
 import { readJpegMetadata } from '@/lib/jpeg/readJpegMetadata';
 import type { ImageProcessor } from '@/lib/services/imageProcessor';
 
@@ -8,29 +8,39 @@ import { locateEdges } from './locateEdges';
 import { planCorrection } from './planCorrection';
 import { createRasterSurface, decodeImage, encodeJpeg } from './skia/images';
 import { renderTile } from './skia/renderTile';
+import { disposeResource } from './skia/resources';
 import type { ShaderPass } from './skia/shaderPass';
 import type { SkiaHost } from './skia/skiaHost';
 
-function listTiles(size: Size, sidePx: number): Rect[] {
-  const tiles: Rect[] = [];
-  for (let y = 0; y < size.height; y += sidePx) {
-    for (let x = 0; x < size.width; x += sidePx) {
-      tiles.push(intersectRects({ x, y, width: sidePx, height: sidePx }, { x: 0, y: 0, ...size }));
-    }
-  }
-  return tiles;
+/** With its margin, a tile stays within 2048 px, the smallest texture limit of OpenGL ES 3. */
+const MAX_TILE_SIDE_PX = 1024;
+
+/** Splits evenly, so that no tile is a sliver. */
+function splitLength(totalLength: number): { start: number; length: number }[] {
+  const partCount = Math.ceil(totalLength / MAX_TILE_SIDE_PX);
+  const getStart = (index: number): number => Math.round((index * totalLength) / partCount);
+  return Array.from({ length: partCount }, (_, index) => ({
+    start: getStart(index),
+    length: getStart(index + 1) - getStart(index),
+  }));
 }
 
-/** At most two full-size pixel buffers exist at once, both in CPU memory, so any thread may dispose of them. */
+function listTiles(size: Size): Rect[] {
+  const columns = splitLength(size.width);
+  return splitLength(size.height).flatMap((row) =>
+    columns.map((column) => ({ x: column.start, y: row.start, width: column.length, height: row.length })),
+  );
+}
+
+/** At most two full-size pixel buffers exist at once: the source and the target. */
 export function createSkiaImageProcessor(host: SkiaHost): ImageProcessor {
   async function renderJpeg(source: SkImage, size: Size, passes: ShaderPass[]): Promise<Uint8Array> {
     const target = await host.runTask(createRasterSurface, size);
     try {
-      for (const tile of listTiles(size, host.tileSidePx))
-        await host.runTask(renderTile, { source, passes, target }, tile);
+      for (const tile of listTiles(size)) await host.runTask(renderTile, { source, passes, target }, tile);
       return await host.runTask(encodeJpeg, target);
     } finally {
-      target.dispose();
+      await host.runTask(disposeResource, target);
     }
   }
 
@@ -43,7 +53,7 @@ export function createSkiaImageProcessor(host: SkiaHost): ImageProcessor {
         const passes = await host.runTask(planCorrection, source, edgePoints);
         return passes.length > 0 ? await renderJpeg(source, size, passes) : null;
       } finally {
-        source.dispose();
+        await host.runTask(disposeResource, source);
       }
     },
   };

@@ -23,3 +23,9 @@ export function runWithResources<Result>(operation: (trackResource: TrackResourc
     for (const resource of resources.reverse()) resource.dispose();
   }
 }
+
+/** A task, so that only the runtime that created a Skia object calls its methods. */
+export function disposeResource(_skia: unknown, resource: SkiaResource): void {
+  'worklet';
+  resource.dispose();
+}

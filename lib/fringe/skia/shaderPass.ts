@@ -6,7 +6,7 @@ import { runWithResources } from './resources';
 /** SkSL with one child shader, evaluated in photo pixels. `uniforms` is in declaration order. */
 export type ShaderProgram = { sksl: string; uniforms: number[] };
 
-/** `reachPx` is the farthest that the program samples from the pixel that it shades. A pass never changes green. */
+/** `reachPx` is the farthest that the program samples from the pixel that it shades. */
 export type ShaderPass = ShaderProgram & { reachPx: number };
 
 export function compileShader(skia: SkiaApi, { sksl, uniforms }: ShaderProgram, input: SkShader): SkShader {

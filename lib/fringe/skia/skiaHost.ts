@@ -12,6 +12,4 @@ export type SkiaHost = {
   ) => Promise<Result>;
   /** Crops the upright photo to `region`, in pixels, scales it to `outputSize` and returns it as an encoded image. */
   createPreview: (path: FilePath, region: Rect, outputSize: Size) => Promise<Uint8Array>;
-  /** One task renders one square tile with this side. */
-  tileSidePx: number;
 };
