@@ -22,3 +22,9 @@ export function writeTestClip(
   const defaults = { isFragmented: false, mountRotation: 0, startUs: 0, lastUs: Infinity, stopped: Promise.resolve() };
   return writeClip(storage, { ...defaults, stream, ...request });
 }
+
+/** Cuts the file off inside the packet of `frameIndex`, as a crash would. */
+export function truncateInFrame(fileSystem, path, frameIndex) {
+  const bytes = fileSystem.files.get(path);
+  fileSystem.files.set(path, bytes.slice(0, Buffer.from(bytes).indexOf(`frame ${frameIndex};`)));
+}

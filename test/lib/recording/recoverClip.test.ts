@@ -2,7 +2,7 @@ import { recoverClip } from '@/lib/recording/recoverClip';
 import { AAC_FORMAT, PCM_FORMAT } from '@/test/fakes/encodedPackets';
 import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 import { createRange, readClipPackets } from '@/test/support/readClipPackets';
-import { writeTestClip } from '@/test/support/writeTestClip';
+import { truncateInFrame, writeTestClip } from '@/test/support/writeTestClip';
 
 const PATH = 'media/clip.mp4';
 
@@ -10,11 +10,6 @@ async function createClip(options) {
   const fileSystem = createMemoryFileSystem();
   await writeTestClip({ fileSystem }, { path: PATH, durationS: 4, isFragmented: true, ...options });
   return fileSystem;
-}
-
-function truncateInFrame(fileSystem, path, frameIndex) {
-  const bytes = fileSystem.files.get(path);
-  fileSystem.files.set(path, bytes.slice(0, Buffer.from(bytes).indexOf(`frame ${frameIndex};`)));
 }
 
 it.each([
