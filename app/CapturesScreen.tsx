@@ -13,6 +13,7 @@ import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import tw from '@/components/ui/tw';
 import type { TabRoutes } from '@/hooks/useAppNavigation';
+import { useBackAction } from '@/hooks/useBackAction';
 import { useGroupKeys, useKeysInScope } from '@/hooks/useCaptureQueries';
 import type { GroupKey } from '@/lib/captures/captureKey';
 
@@ -33,6 +34,7 @@ export default function CapturesScreen({ navigation, route }: CapturesScreenProp
 
   // The user may return with another filter, which would hide selected rows that Delete still removes.
   useEffect(() => navigation.addListener('blur', () => setSelection(null)), [navigation]);
+  useBackAction(isSelecting, () => setSelection(null));
 
   function toggleRow(groupKey: GroupKey): void {
     setSelection((current) =>

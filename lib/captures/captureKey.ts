@@ -14,7 +14,7 @@ export type MediaExtension = 'jpg' | 'mp4' | 'mov';
 const EPOCH_LENGTH = 13;
 const DAY_LENGTH = 10;
 const SHORT_ID_LENGTH = 8;
-const CAPTURE_KEY_PATTERN = /^\d{13}_\d{4}-\d\d-\d\d_[^.]+_\d+\.(jpg|mp4|mov)$/;
+const CAPTURE_KEY_PATTERN = /_\d\d\.(jpg|mp4|mov)$/;
 
 /** The substring that the keys of one Trap session have in common. */
 export function getTrapTag(trapSessionId: string): string {
@@ -31,6 +31,7 @@ export function createCaptureKey(groupKey: GroupKey, frameNumber: number, extens
   return `${groupKey}_${String(frameNumber).padStart(2, '0')}.${extension}`;
 }
 
+/** Tells an original from the thumbnails and corrected copies beside it in the media directory. */
 export function isCaptureKey(fileName: string): boolean {
   return CAPTURE_KEY_PATTERN.test(fileName);
 }

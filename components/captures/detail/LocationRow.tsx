@@ -44,7 +44,7 @@ export default function LocationRow({ entry, isBurst }: LocationRowProps): React
         isOpen={isConfirming}
         title="Remove the location?"
         message={`This ${isBurst ? 'burst' : kind} will have no location in Eyering or in later exports. It cannot be added back.`}
-        confirmLabel="Remove"
+        confirmLabel="Remove for good"
         onConfirm={removeLocation}
         onClose={() => setIsConfirming(false)}
       />

@@ -10,7 +10,8 @@ import type { Size } from '@/lib/geometry/rect';
 
 import { getDisplayedPath, type CaptureView } from './captureView';
 
-const MAX_SCALE = 8;
+/** Also the scale of a double tap. A 12 MP photo passes one image pixel per screen pixel at about 2.6. */
+const MAX_SCALE = 4;
 
 type ZoomablePhotoProps = { view: CaptureView; zoomRef: Ref<ResumableZoomRefType> };
 

@@ -1,0 +1,46 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  getStoredCaptures,
+  pressAndWait,
+  renderCaptureDetail,
+  typeNote,
+  waitForQueries,
+} from '@/test/support/renderCaptures';
+
+it.each([
+  ['Save note is pressed', () => pressAndWait('button', 'Save note')],
+  ['the sheet is dragged away', () => fireEvent(screen.getByLabelText('Note text'), 'didDismiss')],
+  ['the app leaves the foreground', ({ appLifecycle }) => act(async () => appLifecycle.setForeground(false))],
+  ['the screen closes', () => pressAndWait('button', 'Back')],
+])('stores the note on every frame of a burst when %s', async (_, leaveSheet) => {
+  const services = await renderCaptureDetail({ frameCount: 2 });
+  await typeNote('Mésange 鳥');
+
+  await leaveSheet(services);
+  await waitForQueries();
+
+  expect(getStoredCaptures(services).map((capture) => capture.note)).toEqual(['Mésange 鳥', 'Mésange 鳥']);
+});
+
+it('says when the note reaches 2,000 characters', async () => {
+  await renderCaptureDetail({});
+
+  await typeNote('x'.repeat(2000));
+
+  expect(screen.getByLabelText('Note text')).toHaveProp('maxLength', 2000);
+  expect(screen.getByText('Limit reached: 2,000 of 2,000 characters')).toBeVisible();
+});
+
+it('keeps the text after a failed save, and saves it at the next attempt', async () => {
+  const services = await renderCaptureDetail({});
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.spyOn(services.keyValueStore, 'multiSet').mockRejectedValueOnce(new Error('I/O error'));
+  await typeNote('Stonechat');
+  await pressAndWait('button', 'Save note');
+
+  await pressAndWait('button', 'Note, not saved: Stonechat');
+  await pressAndWait('button', 'Save note');
+
+  expect(getStoredCaptures(services)).toMatchObject([{ note: 'Stonechat' }]);
+});
