@@ -14,17 +14,18 @@ type EditableRingProps = { ring: SharedValue<Circle>; isDashed: boolean; preview
 export default function EditableRing({ ring, isDashed, previewSize }: EditableRingProps): ReactNode {
   const outlineProps = useAnimatedProps(() => ({ ...ring.get() }));
   const lineProps = useAnimatedProps(() => ({ ...ring.get() }));
+  const strokeProps = { fill: 'none', strokeDasharray: isDashed ? [10, 8] : undefined };
 
   return (
     <Svg width={previewSize.width} height={previewSize.height}>
-      <AnimatedCircle animatedProps={outlineProps} fill="none" stroke="black" strokeOpacity={0.45} strokeWidth={5} />
       <AnimatedCircle
-        animatedProps={lineProps}
-        fill="none"
-        stroke="white"
-        strokeWidth={2.5}
-        strokeDasharray={isDashed ? [10, 8] : undefined}
+        animatedProps={outlineProps}
+        {...strokeProps}
+        stroke="black"
+        strokeOpacity={0.45}
+        strokeWidth={5}
       />
+      <AnimatedCircle animatedProps={lineProps} {...strokeProps} stroke="white" strokeWidth={2.5} />
       {HANDLE_DIRECTIONS.map((direction, index) => (
         <RingHandle key={index} ring={ring} direction={direction} />
       ))}

@@ -2,12 +2,13 @@ import { clampValue } from '@/lib/geometry/scalar';
 
 import type { Brightness } from './patchStatistics';
 
-const TARGET_MEAN = 0.18;
+/** Above 18% grey, because frames are measured after the tone curve and a bird is usually darker than its backdrop. */
+export const TARGET_MEAN = 0.28;
 const TARGET_HIGHLIGHT = 0.85;
 const CLIPPED_BRIGHTNESS = 0.97;
 
 /** Limits the underexposure that protects highlights, so that a patch of sky cannot turn the bird black. */
-const MAX_PROTECTION_EV = 1.5;
+const MAX_PROTECTION_EV = 2;
 
 /** A clipped value hides how far over it is; these are the assumed amounts. */
 const CLIPPED_HIGHLIGHT_ERROR_EV = -0.7;

@@ -2,7 +2,8 @@
 
 export const EYEPIECE_CIRCLE = { cx: 0.53, cy: 0.46, r: 0.4 };
 export const BLACK = [0, 0, 0];
-export const GREY = [0.18, 0.18, 0.18];
+/** The brightness that the exposure loop aims for. */
+export const GREY = [0.28, 0.28, 0.28];
 
 export function isInsideCircle({ cx, cy, r }, x, y) {
   return Math.hypot(x - cx, ((y - cy) * 4) / 3) <= r;
@@ -27,4 +28,9 @@ export function createEyepieceScene({
   outside = () => BLACK,
 } = {}) {
   return (x, y) => (isInsideCircle(circle, x, y) ? inside(x, y) : outside(x, y));
+}
+
+/** An asymmetric matcher with a tolerance of 0.01 on each field. */
+export function matchCircle({ cx, cy, r }) {
+  return { cx: expect.closeTo(cx, 1.7), cy: expect.closeTo(cy, 1.7), r: expect.closeTo(r, 1.7) };
 }

@@ -2,7 +2,7 @@ import { analyzeMetering } from '@/lib/exposure/analyzeMetering';
 import { sampleCircleSearch } from '@/lib/eyepiece/sampleCircleSearch';
 import { samplePeakingImage } from '@/lib/peaking/samplePeakingImage';
 
-import { createEyepieceScene } from './eyepieceScenes';
+import { createEyepieceScene, GREY } from './eyepieceScenes';
 
 /** ISO x seconds that renders a scene at its own values when `lightEv` is 0: ISO 100 at 1/250 s. */
 const UNIT_EXPOSURE_PRODUCT = 0.4;
@@ -11,6 +11,11 @@ const FRAME_INTERVAL_MS = 1000 / 30;
 
 export function applyGamma(value) {
   return Math.min(value, 1) ** (1 / 2.2);
+}
+
+/** A tone curve that agrees with `applyGamma` at GREY, with `contrast` times its slope. */
+export function createToneCurve(contrast) {
+  return (value) => applyGamma(GREY[0] * (value / GREY[0]) ** contrast);
 }
 
 /** A `CameraFrame` whose pixels are `getLevels(x, y)`, with `x` and `y` normalized to the frame. */

@@ -1,10 +1,11 @@
 import { createOpticsFixture } from '@/test/support/createOpticsFixture';
-import { BLACK, createEyepieceScene, isInsideCircle } from '@/test/support/eyepieceScenes';
+import { BLACK, createEyepieceScene, GREY, isInsideCircle } from '@/test/support/eyepieceScenes';
+import { createToneCurve } from '@/test/support/simulatedSensor';
 
 const TONE_CURVES = [
   ['the assumed gamma', undefined],
-  ['a steep S-curve', (value) => Math.min(1, (1.08 * value ** 1.5) / (value ** 1.5 + 0.103))],
-  ['a flat curve', (value) => Math.min(1, 0.4587 * (value / 0.18) ** (1 / 2.8))],
+  ['a steep S-curve', (value) => Math.min(1, (1.08 * value ** 1.5) / (value ** 1.5 + 0.137))],
+  ['a flat curve', createToneCurve(0.8)],
 ];
 
 const WHITE_BIRD_ON_DARK_WATER = createEyepieceScene({
@@ -58,7 +59,7 @@ it.each([4, -4])('does not overshoot a %d EV step by 1/3 EV', async (stepEv) => 
 });
 
 it('settles on a linear sensor with eight frames of delay', async () => {
-  const toneCurve = (value) => Math.min(1, (0.4587 * value) / 0.18);
+  const toneCurve = createToneCurve(2.2);
   const { sensor } = await createOpticsFixture({ toneCurve, delayFrameCount: 8, lightEv: -4 });
   sensor.runFrames(150);
 
@@ -100,7 +101,7 @@ it('keeps a white bird on dark water bright but unclipped', async () => {
 });
 
 it('lets a small glint clip', async () => {
-  const inside = (x, y) => (isInsideCircle({ cx: 0.5, cy: 0.5, r: 0.015 }, x, y) ? [20, 20, 20] : [0.18, 0.18, 0.18]);
+  const inside = (x, y) => (isInsideCircle({ cx: 0.5, cy: 0.5, r: 0.015 }, x, y) ? [20, 20, 20] : GREY);
   const { sensor } = await createOpticsFixture({ scene: createEyepieceScene({ inside }) });
 
   expect(computeWorstErrorEv(sensor.runFrames(60))).toBeLessThan(0.1);

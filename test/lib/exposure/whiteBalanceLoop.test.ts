@@ -1,6 +1,7 @@
 import { waitForState } from '@/lib/events/store';
 import { createOpticsFixture, VIDEO_OUTPUT } from '@/test/support/createOpticsFixture';
 import { BLACK, createEyepieceScene, createTexturedScene, decodeColor } from '@/test/support/eyepieceScenes';
+import { createToneCurve } from '@/test/support/simulatedSensor';
 
 /** 7500 K under a 5500 K white balance, in linear RGB. */
 const SHADE = [0.85, 1, 1.29];
@@ -12,7 +13,7 @@ function computeCastEv([red, green, blue]) {
 
 describe.each([
   ['the assumed gamma', undefined],
-  ['a curve 1.4 times as steep', (value) => Math.min(1, 0.4587 * (value / 0.18) ** (1.4 / 2.2))],
+  ['a curve 1.4 times as steep', createToneCurve(1.4)],
 ])('with %s and three frames of delay', (_, toneCurve) => {
   it('removes 80% of a daylight-to-shade cast in 2 s', async () => {
     const { sensor } = await createOpticsFixture({ toneCurve });

@@ -1,14 +1,16 @@
 import { waitForState } from '@/lib/events/store';
 import { WHOLE_FRAME_CIRCLE } from '@/lib/geometry/circle';
 import { createOpticsFixture, VIDEO_OUTPUT } from '@/test/support/createOpticsFixture';
-import { BLACK, createEyepieceScene, createTexturedScene, EYEPIECE_CIRCLE } from '@/test/support/eyepieceScenes';
+import {
+  BLACK,
+  createEyepieceScene,
+  createTexturedScene,
+  EYEPIECE_CIRCLE,
+  matchCircle,
+} from '@/test/support/eyepieceScenes';
 
 const NO_VIGNETTE_NOTICE = { tone: 'info', message: 'No eyepiece circle in view. Metering the whole picture.' };
 const MISALIGNED_CIRCLE = { cx: 0.4, cy: 0.55, r: 0.35 };
-
-function matchCircle({ cx, cy, r }) {
-  return { cx: expect.closeTo(cx, 1.7), cy: expect.closeTo(cy, 1.7), r: expect.closeTo(r, 1.7) };
-}
 
 function getStoredCircles({ settings }) {
   return settings.store.getState().eyepieceCircle;
