@@ -40,3 +40,13 @@ export function interpolateRects(from: Rect, to: Rect, fraction: number): Rect {
 export function mapRegionRectToFrame(rect: Rect, region: Rect): Rect {
   return translateRect(denormalizeRect(rect, region), region);
 }
+
+export function mapFrameRectToRegion(rect: Rect, region: Rect): Rect {
+  'worklet';
+  return {
+    x: (rect.x - region.x) / region.width,
+    y: (rect.y - region.y) / region.height,
+    width: rect.width / region.width,
+    height: rect.height / region.height,
+  };
+}

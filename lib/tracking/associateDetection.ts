@@ -10,7 +10,7 @@ const MIN_MATCHED_OVERLAP = 0.6;
 const MAX_UNMATCHED_DISTANCE = 2;
 const MAX_SIZE_RATIO = 2.2;
 /** A detection under this confidence counts only where it agrees with the box. */
-const MIN_RELOCATING_CONFIDENCE = 0.3;
+const MIN_RELOCATING_CONFIDENCE = 0.2;
 const MIN_AGREEING_IOU = 0.4;
 
 /** What the track knew at the examined frame. `neighbors` are the boxes of the other birds nearby. */

@@ -1,24 +1,30 @@
 import { computeIntersectionOverUnion, type Point, type Rect } from '@/lib/geometry/rect';
 
-import { CANDIDATE_CROP_SCALES, createCandidate, updateCandidate, type Candidate } from './candidate';
+import { createCandidate, updateCandidate, type Candidate } from './candidate';
+import { createCropAround, createCropAt, createInspectionCrop, INSPECTION_CROP_COUNT } from './crop';
 import type { InferencePlan, InferenceResult } from './inferencePlan';
 import { getSweepCrop, SWEEP_CROP_COUNT } from './sweepPattern';
-import { computeMeanSidePx, createCrop, createCropAround, type View } from './view';
+import type { View } from './view';
 
 /** The crops around a tap, as fractions of the view. */
 const SELECTION_CROP_SCALES = [0.4, 0.22, 0.7, 0.12, 1];
-/** The crops around a moving area, in its sizes. */
-const MOTION_CROP_SCALES = [2.2, 1.5, 3];
+const ZONE_CROP_SHAPE = { scale: 1, maxAspectRatio: 1.5 };
 /** Motion that overlaps the examined area by less than this is new. */
 const SAME_MOTION_OVERLAP = 0.4;
 /** Wind never stops, so motion gives way to the sweep after this many crops. */
 const MAX_CONSECUTIVE_MOTION_CROPS = 4;
 
-const IDLE_INTERVAL_MS = 330;
+/** Most birds are found in the first crops. Among the many later ones, a reed or a stump scores high now and then. */
+const EARLY_SWEEP_CROP_COUNT = 8;
+const LATE_SWEEP_EVIDENCE = -0.35;
+
+const IDLE_INTERVAL_MS = 260;
 const STILL_ZONE_INTERVAL_MS = 1000;
 /** A leaky bucket: the search may run at the full rate in bursts, and averages one inference in this interval. */
 const SUSTAINED_INTERVAL_MS = 200;
 const BURST_ALLOWANCE_MS = 4500;
+/** Motion may overdraw the bucket by this much, so that an arrival does not wait for a sweep that emptied it. */
+const MOTION_ALLOWANCE_MS = 1500;
 
 export type Search = {
   candidate: Candidate | null;
@@ -50,6 +56,15 @@ export function startFastSweep(search: Search): Search {
   return { ...search, fastSweepEndIndex: search.sweepIndex + SWEEP_CROP_COUNT };
 }
 
+function hasNewMotion({ motion }: Search): boolean {
+  return motion !== null && motion.attemptCount < INSPECTION_CROP_COUNT;
+}
+
+/** Returns whether the search has a particular area to examine, and the budget for it at `timestampMs`. */
+export function hasSearchTarget(search: Search, timestampMs: number): boolean {
+  return search.candidate !== null || (hasNewMotion(search) && search.budgetAtMs <= timestampMs);
+}
+
 export function recordMotion(search: Search, bounds: Rect): Search {
   const { motion } = search;
   const isSameMotion = motion !== null && computeIntersectionOverUnion(motion.bounds, bounds) >= SAME_MOTION_OVERLAP;
@@ -64,23 +79,25 @@ export function planSearchInference(search: Search, view: View, lastInferenceAtM
   const earliestAtMs = lastInferenceAtMs + (isStillZone ? STILL_ZONE_INTERVAL_MS : 0);
 
   if (candidate !== null) {
-    const region = createCropAround(candidate.box, CANDIDATE_CROP_SCALES[candidate.attemptCount], view);
+    const region = createInspectionCrop(candidate.box, candidate.attemptCount, view);
     return { purpose: 'candidate', region, dueAtMs: earliestAtMs };
   }
   if (selection !== null) {
-    const sidePx = SELECTION_CROP_SCALES[selection.attemptCount] * computeMeanSidePx(view.bounds, view.frameSize);
-    return { purpose: 'selection', region: createCrop(selection.point, sidePx, view), dueAtMs: earliestAtMs };
+    const region = createCropAt(selection.point, SELECTION_CROP_SCALES[selection.attemptCount], view);
+    return { purpose: 'selection', region, dueAtMs: earliestAtMs };
   }
-  if (isStillZone) return { purpose: 'sweep', region: createCropAround(zone.region, 1, view), dueAtMs: earliestAtMs };
+  if (isStillZone)
+    return { purpose: 'sweep', region: createCropAround(zone.region, ZONE_CROP_SHAPE, view), dueAtMs: earliestAtMs };
 
   const isFastSweep = search.sweepIndex < search.fastSweepEndIndex;
-  const hasNewMotion = motion !== null && motion.attemptCount < MOTION_CROP_SCALES.length;
-  if (hasNewMotion && search.consecutiveMotionCropCount < (isFastSweep ? 1 : MAX_CONSECUTIVE_MOTION_CROPS)) {
-    const region = createCropAround(motion.bounds, MOTION_CROP_SCALES[motion.attemptCount], view);
-    return { purpose: 'motion', region, dueAtMs: budgetAtMs };
+  const sweepDueAtMs = Math.max(budgetAtMs, lastInferenceAtMs + (isFastSweep ? 0 : IDLE_INTERVAL_MS));
+  const dueAtMs = hasNewMotion(search) ? budgetAtMs - MOTION_ALLOWANCE_MS : sweepDueAtMs;
+  const maxMotionCropCount = isFastSweep ? 1 : MAX_CONSECUTIVE_MOTION_CROPS;
+  if (motion !== null && hasNewMotion(search) && search.consecutiveMotionCropCount < maxMotionCropCount) {
+    const region = createInspectionCrop(motion.bounds, motion.attemptCount, view);
+    return { purpose: 'motion', region, dueAtMs };
   }
-  const bounds = zone === null ? view.bounds : createCropAround(zone.region, 1, view);
-  const dueAtMs = Math.max(budgetAtMs, lastInferenceAtMs + (isFastSweep || hasNewMotion ? 0 : IDLE_INTERVAL_MS));
+  const bounds = zone === null ? view.bounds : createCropAround(zone.region, ZONE_CROP_SHAPE, view);
   return { purpose: 'sweep', region: getSweepCrop(search.sweepIndex, { ...view, bounds }), dueAtMs };
 }
 
@@ -99,10 +116,11 @@ function countAttempt(search: Search, { purpose }: InferenceResult): Search {
 
 export function applySearchResult(previous: Search, result: InferenceResult): Search {
   const search = countAttempt(previous, result);
+  const isLateSweep = result.purpose === 'sweep' && search.sweepIndex > EARLY_SWEEP_CROP_COUNT;
   const tapPoint = search.selection?.point;
   const candidate =
     search.candidate === null
-      ? createCandidate(result.detections, tapPoint)
+      ? createCandidate(result.detections, tapPoint, isLateSweep ? LATE_SWEEP_EVIDENCE : 0)
       : updateCandidate(search.candidate, result.detections, tapPoint);
   const hasSelectionFailed = candidate === null && search.selection?.attemptCount === SELECTION_CROP_SCALES.length;
   return {

@@ -1,6 +1,7 @@
 import { getRectCenter, type Rect } from '@/lib/geometry/rect';
 
-import { computeMeanSidePx, createCrop, type View } from './view';
+import { createCropAt } from './crop';
+import type { View } from './view';
 
 /** `scale` is the crop's side and `radius` its distance from the centre, as fractions of the view. */
 type Ring = { scale: number; radius: number; cropCount: number };
@@ -13,6 +14,7 @@ const RINGS: Ring[] = [
   { scale: 0.25, radius: 0, cropCount: 1 },
   { scale: 0.8, radius: 0, cropCount: 1 },
   { scale: 0.25, radius: 0.19, cropCount: 7 },
+  { scale: Infinity, radius: 0, cropCount: 1 },
   { scale: 0.36, radius: 0.36, cropCount: 8 },
 ];
 
@@ -29,8 +31,8 @@ export const SWEEP_CROP_COUNT = CROPS.length;
 export function getSweepCrop(cropIndex: number, view: View): Rect {
   const { scale, radius, turns } = CROPS[cropIndex % SWEEP_CROP_COUNT];
   const angle = 2 * Math.PI * (turns + Math.floor(cropIndex / SWEEP_CROP_COUNT) * TURNS_PER_SWEEP);
-  const { bounds, frameSize } = view;
+  const { bounds } = view;
   const { x, y } = getRectCenter(bounds);
   const center = { x: x + radius * bounds.width * Math.cos(angle), y: y + radius * bounds.height * Math.sin(angle) };
-  return createCrop(center, scale * computeMeanSidePx(bounds, frameSize), view);
+  return createCropAt(center, scale, view);
 }

@@ -1,20 +1,23 @@
 import { createCenteredRect, getRectCenter, type Rect } from '@/lib/geometry/rect';
-import { computeCenterOffset, interpolateRects, translateRect } from '@/lib/geometry/rectTransforms';
+import { computeCenterOffset, inflateRect, interpolateRects, translateRect } from '@/lib/geometry/rectTransforms';
 import { clampValue } from '@/lib/geometry/scalar';
 import type { Detection } from '@/lib/services/detector';
 
 import { isSameTarget, type TemplateTarget, type TrackingAnalysis } from './analyzeTracking';
 import { associateDetection } from './associateDetection';
+import { createInspectionCrop } from './crop';
 import type { InferencePlan, InferenceResult } from './inferencePlan';
-import { computeOverlap, createCropAround, type View } from './view';
+import { computeOverlap, type View } from './view';
 
+/** At this correlation the box is probably on the bird, but a branch or a trunk in the box can score as much. */
+const MATCHED_CORRELATION = 0.65;
 /** At this correlation the template alone shows that the bird is there. */
-const MATCHED_CORRELATION = 0.7;
+const CERTAIN_CORRELATION = 0.8;
 /** At this correlation the bird has kept its shape, and the detector has little to add. */
 const STEADY_CORRELATION = 0.88;
 const STEADY_INTERVAL_MS = 260;
-/** The detector runs at the full rate until the box rests on this much `boxWeight`. */
-const STEADY_DETECTION_COUNT = 3;
+/** The detector runs at the full rate for a track's first inferences, which settle the size of the box. */
+const INITIAL_INFERENCE_COUNT = 3;
 
 /** Without a match or a detection, the box is hidden after this time. */
 const BOX_TIMEOUT_MS = 350;
@@ -23,13 +26,14 @@ const TRACK_LOSS_TIMEOUT_MS = 1200;
 /** The template carries a track through defocus for this long without a detection. */
 const DETECTION_TIMEOUT_MS = 5000;
 
-/** Successive crops differ in scale, so that the detector's errors differ and average out. */
-const CROP_SCALES = [2, 1.6, 2.4];
-const LOST_CROP_SCALES = [2.4, 4];
+/** A tight crop finds a difficult bird more often but can cut off its tail, so it is used only after a miss. */
+const WIDE_CROP_SCALE = 1.3;
 
 const BOX_WEIGHT_DECAY = 0.85;
 /** A wingbeat is faster than the detector, so the size never follows one detection completely. */
-const MAX_SIZE_GAIN = 0.5;
+const MAX_SIZE_GAIN = 0.65;
+const VERIFYING_CONFIDENCE = 0.6;
+const MIN_UNVERIFIED_CONFIDENCE = 0.19;
 const CONFIDENCE_SMOOTHING = 0.3;
 const MIN_NEIGHBOR_CONFIDENCE = 0.3;
 const MAX_NEIGHBOR_OVERLAP = 0.3;
@@ -37,14 +41,17 @@ const MAX_NEIGHBOR_OVERLAP = 0.3;
 export type TrackState = {
   box: Rect;
   confidence: number;
+  /** The user chose this bird, or the detector has been sure of it again. Until then it may be a reed or a stump. */
+  isVerified: boolean;
   /** Of the template, at the latest frame. */
   correlation: number;
   /** The summed weight of the detections that are averaged in `box`. */
   boxWeight: number;
   target: TemplateTarget;
-  /** Other birds, at the time when the track was at `target.box`. */
+  /** The other birds in the crop of the latest detection. */
   neighbors: Rect[];
   inferenceCount: number;
+  examinedAtMs: number;
   detectedAtMs: number;
   /** The time of the latest match or detection. */
   seenAtMs: number;
@@ -54,16 +61,18 @@ function computeDetectionWeight({ confidence }: Detection): number {
   return confidence ** 2;
 }
 
-export function createTrack(detection: Detection, timestampMs: number): TrackState {
+export function createTrack(detection: Detection, isVerified: boolean, timestampMs: number): TrackState {
   const { box, confidence } = detection;
   return {
     box,
     confidence,
+    isVerified,
     correlation: 0,
     boxWeight: computeDetectionWeight(detection),
     target: { trackId: timestampMs, revision: 0, box, keyframeBox: box },
     neighbors: [],
     inferenceCount: 0,
+    examinedAtMs: timestampMs,
     detectedAtMs: timestampMs,
     seenAtMs: timestampMs,
   };
@@ -81,19 +90,22 @@ export function updateTrack(
 ): TrackState | null {
   // A frame that was in flight when the target changed still answers the previous target.
   const { box, correlation } = match !== null && isSameTarget(match.target, track.target) ? match : track;
-  const seenAtMs = correlation >= MATCHED_CORRELATION ? timestampMs : track.seenAtMs;
-  if (timestampMs - seenAtMs > TRACK_LOSS_TIMEOUT_MS || timestampMs - track.detectedAtMs > DETECTION_TIMEOUT_MS) {
-    return null;
-  }
+  const undetectedMs = timestampMs - track.detectedAtMs;
+  const isSeen = correlation >= (undetectedMs <= BOX_TIMEOUT_MS ? MATCHED_CORRELATION : CERTAIN_CORRELATION);
+  const seenAtMs = isSeen ? timestampMs : track.seenAtMs;
+  const lossTimeoutMs = track.isVerified ? TRACK_LOSS_TIMEOUT_MS : BOX_TIMEOUT_MS;
+  const isRefuted = !track.isVerified && track.confidence < MIN_UNVERIFIED_CONFIDENCE;
+  if (isRefuted || timestampMs - seenAtMs > lossTimeoutMs || undetectedMs > DETECTION_TIMEOUT_MS) return null;
   return { ...track, box, correlation, seenAtMs };
 }
 
 export function planTrackInference(track: TrackState, view: View, lastInferenceAtMs: number): InferencePlan {
-  const isSteady = track.correlation >= STEADY_CORRELATION && track.inferenceCount >= STEADY_DETECTION_COUNT;
-  const scales = track.seenAtMs < lastInferenceAtMs ? LOST_CROP_SCALES : CROP_SCALES;
+  const isSteady = track.correlation >= STEADY_CORRELATION && track.inferenceCount >= INITIAL_INFERENCE_COUNT;
+  const isMissedInPlace = track.detectedAtMs < track.examinedAtMs && track.correlation >= MATCHED_CORRELATION;
+  const box = isMissedInPlace ? track.box : inflateRect(track.box, WIDE_CROP_SCALE);
   return {
     purpose: 'track',
-    region: createCropAround(track.box, scales[track.inferenceCount % scales.length], view),
+    region: createInspectionCrop(box, track.inferenceCount, view),
     dueAtMs: lastInferenceAtMs + (isSteady ? STEADY_INTERVAL_MS : 0),
   };
 }
@@ -113,7 +125,11 @@ export function applyTrackResult(
   const isMatched = examined.correlation >= MATCHED_CORRELATION;
   const expectation = { box: examined.box, isMatched, neighbors: track.neighbors };
   const detection = associateDetection(detections, expectation, view.frameSize);
-  if (detection === null) return { ...track, inferenceCount };
+  if (detection === null) {
+    // Defocus makes the detector miss a verified bird, so only an unverified one loses confidence.
+    const confidence = track.confidence * (track.isVerified ? 1 : 1 - CONFIDENCE_SMOOTHING);
+    return { ...track, confidence, inferenceCount, examinedAtMs: timestampMs };
+  }
 
   // Earlier detections describe the bird only as far as it has kept its shape.
   const similarity = clampValue((examined.correlation - 0.8) / (0.95 - 0.8), 0, 1);
@@ -130,6 +146,7 @@ export function applyTrackResult(
     ...track,
     box,
     confidence: track.confidence + (detection.confidence - track.confidence) * CONFIDENCE_SMOOTHING,
+    isVerified: track.isVerified || detection.confidence >= VERIFYING_CONFIDENCE,
     boxWeight,
     target: { ...track.target, revision: track.target.revision + 1, box, keyframeBox },
     neighbors: detections
@@ -137,6 +154,7 @@ export function applyTrackResult(
       .map((other) => other.box)
       .filter((otherBox) => computeOverlap(otherBox, detection.box) <= MAX_NEIGHBOR_OVERLAP),
     inferenceCount,
+    examinedAtMs: timestampMs,
     detectedAtMs: timestampMs,
     seenAtMs: Math.max(track.seenAtMs, timestampMs),
   };

@@ -87,7 +87,7 @@ export function createTrackingController(dependencies: Dependencies): TrackingCo
     return {
       target: track?.target ?? null,
       inference: pendingInference ? null : { ...planInference(tracker, view), id: answeredInferenceId + 1, rotation },
-      motion: track || zone ? null : { modelId: motionModelId, region: view.bounds, circle: view.circle },
+      motion: track?.isVerified || zone ? null : { modelId: motionModelId, region: view.bounds, circle: view.circle },
     };
   }
 

@@ -1,4 +1,5 @@
 import { computeArea, FULL_FRAME, intersectRects } from '@/lib/geometry/rect';
+import { mapFrameRectToRegion } from '@/lib/geometry/rectTransforms';
 import { rotateRect } from '@/lib/geometry/rotation';
 
 /** The share of a bird that must be inside the crop for it to be detected. */
@@ -8,12 +9,7 @@ function detectInCrop(birds, { region, rotation }) {
   return birds
     .filter(({ box }) => computeArea(intersectRects(box, region)) >= MIN_VISIBLE_FRACTION * computeArea(box))
     .map(({ box, confidence = 0.9 }) => {
-      const cropBox = {
-        x: (box.x - region.x) / region.width,
-        y: (box.y - region.y) / region.height,
-        width: box.width / region.width,
-        height: box.height / region.height,
-      };
+      const cropBox = mapFrameRectToRegion(box, region);
       return { box: rotateRect(intersectRects(cropBox, FULL_FRAME), rotation), confidence };
     })
     .sort((first, second) => second.confidence - first.confidence);

@@ -1,4 +1,5 @@
 import type { Rect, Size } from '@/lib/geometry/rect';
+import { mapFrameRectToRegion } from '@/lib/geometry/rectTransforms';
 import { clampValue } from '@/lib/geometry/scalar';
 import type { CameraFrame } from '@/lib/services/cameraFrame';
 
@@ -35,9 +36,10 @@ function listCellCenters(start: number, length: number, cellCount: number, pixel
 /** Resamples `region`, given in frame space, to `side` x `side` pixels, bilinearly. The border of `patch` is repeated. */
 export function cropPatch(patch: FramePatch, region: Rect, side: number): FramePatch {
   'worklet';
-  const { region: source, size, rgb: sourceRgb } = patch;
-  const columns = listCellCenters((region.x - source.x) / source.width, region.width / source.width, side, size.width);
-  const rows = listCellCenters((region.y - source.y) / source.height, region.height / source.height, side, size.height);
+  const { size, rgb: sourceRgb } = patch;
+  const crop = mapFrameRectToRegion(region, patch.region);
+  const columns = listCellCenters(crop.x, crop.width, side, size.width);
+  const rows = listCellCenters(crop.y, crop.height, side, size.height);
   const rowLength = size.width * 3;
   const rgb = new Uint8Array(side * side * 3);
   let outputIndex = 0;
