@@ -2,8 +2,10 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import appIcon from '@/assets/images/icon.png';
+import CameraAccessMessage from '@/components/camera/CameraAccessMessage';
 import LibraryBanner from '@/components/captures/LibraryBanner';
 import PermissionRow from '@/components/settings/PermissionRow';
 import AppText from '@/components/ui/AppText';
@@ -21,6 +23,7 @@ const PERMISSIONS_REQUESTED_ON_CONTINUE: PermissionName[] = ['camera', 'micropho
 export default function FirstRunScreen(): ReactNode {
   const { permissions, settings } = useRuntime();
   const insets = useSafeAreaInsets();
+  const statuses = useStore(permissions.store);
   const [isRequesting, setIsRequesting] = useState(false);
 
   async function completeFirstRun(): Promise<void> {
@@ -29,6 +32,14 @@ export default function FirstRunScreen(): ReactNode {
       if (permissions.store.getState()[name] === 'undetermined') await permissions.requestPermission(name);
     }
     settings.updateSettings({ firstRunCompleted: true });
+  }
+
+  if (statuses.camera === 'denied' && !isRequesting) {
+    return (
+      <Screen appearance="dark">
+        <CameraAccessMessage />
+      </Screen>
+    );
   }
 
   return (
@@ -51,7 +62,7 @@ export default function FirstRunScreen(): ReactNode {
               <PermissionRow key={name} name={name} />
             ))}
           </Group>
-          <LibraryBanner />
+          {statuses.photoLibrary === 'denied' && <LibraryBanner />}
           <View style={tw`flex-row items-center justify-center gap-1.5`}>
             <Icon name="lock-closed" size={14} color="gray-500" />
             <AppText tone="secondary" style={tw`shrink text-caption`}>

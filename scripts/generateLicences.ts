@@ -8,12 +8,12 @@ function readManifest(directory: string): PackageManifest {
   return JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
 }
 
-/** Joins the hard-wrapped lines of each paragraph, so that the text wraps to the width of a phone. */
+/** Joins the hard-wrapped lines of each paragraph and drops rules, so that the text wraps to the width of a phone. */
 function readLicenceText(filePath: string): string {
   const paragraphs = readFileSync(filePath, 'utf8')
     .trim()
     .split(/\n\s*\n/);
-  return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
+  return paragraphs.map((paragraph) => paragraph.replace(/(\s|[-=]{4,})+/g, ' ').trim()).join('\n\n');
 }
 
 function readPackageLicence(name: string): Licence {

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { AppLifecycle } from '@/lib/services/appLifecycle';
+
 export type CameraMode = 'shoot' | 'trap';
 export type CameraSlider = 'focus' | 'exposure' | 'zoom';
 
@@ -14,12 +16,17 @@ export type CameraScreenState = {
 
 export type CameraScreenStore = StoreApi<CameraScreenState>;
 
-export function createCameraScreenStore(): CameraScreenStore {
-  return createStore<CameraScreenState>(() => ({
+export function createCameraScreenStore(appLifecycle: AppLifecycle): CameraScreenStore {
+  const store = createStore<CameraScreenState>(() => ({
     mode: 'shoot',
     openSlider: null,
     isEditingCircle: false,
     isTrapPanelCollapsed: false,
     isBlank: false,
   }));
+  // On iOS the lowered brightness of the blank screen would otherwise apply to other apps.
+  appLifecycle.addForegroundListener((isForeground) => {
+    if (!isForeground) store.setState({ isBlank: false });
+  });
+  return store;
 }

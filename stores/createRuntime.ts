@@ -50,6 +50,8 @@ export async function createRuntime(services: Services, notifier: Notifier): Pro
   const permissions = createPermissionsController({ ...services, notifier });
   await Promise.all([settings.loadSettings(), permissions.refreshStatuses()]);
 
+  // Created before the camera, so that a system-pressure interruption is reported as heat and not as a camera error.
+  const thermal = createThermalController({ ...services, notifier, settings });
   const camera = createCameraController({ ...services, notifier, settings, permissions });
   const frames = createFramePipeline(services.frameSource, notifier);
   const common = { ...services, notifier, settings, permissions, camera, frames };
@@ -60,7 +62,6 @@ export async function createRuntime(services: Services, notifier: Notifier): Pro
   const peaking = createPeakingController({ ...common, eyepiece });
   const tracking = createTrackingController({ ...common, eyepiece });
   const focus = createFocusController({ ...common, tracking });
-  const thermal = createThermalController(common);
   const freeSpace = createFreeSpaceController(common);
   const captures = createCapturesController(common);
   const exporter = createExportController({ ...common, captures });
@@ -69,7 +70,7 @@ export async function createRuntime(services: Services, notifier: Notifier): Pro
   const remote = createRemoteController({ ...common, shutter });
   const watch = createWatchController({ ...common, shutter });
 
-  const cameraScreen = createCameraScreenStore();
+  const cameraScreen = createCameraScreenStore(services.appLifecycle);
   subscribeToValue(cameraScreen, (state) => state.mode === 'trap', trap.setSetupVisible);
 
   void captures.recoverCaptures();

@@ -48,6 +48,7 @@ export default function TrackingBox({ previewSize }: TrackingBoxProps): ReactNod
 
   return (
     <Animated.View
+      testID="tracking-box"
       accessible
       role="img"
       aria-label="Tracked bird"

@@ -1,12 +1,14 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppearanceContext } from './appearance';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import tw from './tw';
+
+const TOP_MARGIN = 12;
 
 type SheetProps = {
   title: string;
@@ -23,6 +25,7 @@ export default function Sheet({ title, isOpen, onClose, headerAction, children }
   const sheetRef = useRef<TrueSheet>(null);
   const scrollViewRef = useRef<ScrollView>(null);
   const insets = useSafeAreaInsets();
+  const screenHeight = useSafeAreaFrame().height;
   // Stays true during the closing animation.
   const [isPresented, setIsPresented] = useState(false);
 
@@ -45,6 +48,7 @@ export default function Sheet({ title, isOpen, onClose, headerAction, children }
         initialDetentIndex={0}
         scrollableRef={scrollViewRef}
         insetAdjustment="never"
+        maxContentHeight={screenHeight - insets.top - TOP_MARGIN}
         backgroundColor={tw.color('gray-50')}
         cornerRadius={28}
         grabber={false}

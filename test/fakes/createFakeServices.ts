@@ -16,13 +16,13 @@ import { createFakeShareSheet } from './fakeShareSheet';
 import { createFakeThumbnailGenerator } from './fakeThumbnailGenerator';
 import { createMemoryFileSystem } from './memoryFileSystem';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
+import { createScriptedDetector } from './scriptedDetector';
 import { createScriptedImageProcessor } from './scriptedImageProcessor';
 
-/** A full `Services`, plus `fakeCamera`. Pass an earlier `fileSystem` and `keyValueStore` to simulate a restart. */
+/** A full `Services`, plus `fakeCamera` and `detector`. Pass an earlier `fileSystem` and `keyValueStore` to simulate a restart. */
 export function createFakeServices({
   settings = {},
   permissions: permissionStatuses = {},
-  detector = { detect: async () => [] },
   fileSystem = createMemoryFileSystem(),
   keyValueStore = createMemoryKeyValueStore(),
   lenses,
@@ -38,11 +38,13 @@ export function createFakeServices({
   );
   permissions.store.setState(permissionStatuses);
   const fakeCamera = createFakeCamera({ fileSystem, lenses, capabilities });
+  const detector = serviceOverrides.detector ?? createScriptedDetector(fakeCamera.services.frameSource);
 
   return {
     ...fakeCamera.services,
     ...createFakeEncoding({ fakeCamera, fileSystem }),
     fakeCamera,
+    detector,
     loadDetector: async () => detector,
     createUuid: randomUUID,
     appLifecycle: createFakeAppLifecycle(),

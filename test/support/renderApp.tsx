@@ -14,11 +14,12 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function renderWithServices(services) {
+export async function renderWithServices(services, renderOptions) {
   render(
     <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
       <App services={services} />
     </SafeAreaProvider>,
+    renderOptions,
   );
   // The first pass mounts the screens, and the second starts the camera.
   await advanceTime();

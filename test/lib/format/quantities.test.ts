@@ -1,0 +1,17 @@
+import { formatCompensation, formatShutter, formatZoom } from '@/lib/format/cameraLabels';
+import { formatBytes, formatDuration } from '@/lib/format/quantities';
+
+it.each([
+  [formatDuration, 74_900, '1:14'],
+  [formatDuration, -20, '0:00'],
+  [formatBytes, 499_900_000, '499 MB'],
+  [formatBytes, 1_990_000_000, '1.9 GB'],
+  [formatShutter, 0.004, '1/250'],
+  [formatShutter, 0.5, '0.5 s'],
+  [formatZoom, 2, '2×'],
+  [formatZoom, 1.42, '1.4×'],
+  [formatCompensation, -2 / 3, '−0.7 EV'],
+  [formatCompensation, -0, '0 EV'],
+])('%p formats %d as %s', (formatValue, value, expectedText) => {
+  expect(formatValue(value)).toBe(expectedText);
+});
