@@ -51,7 +51,7 @@ export default function TrapMeter({ label, levelName, isActive }: TrapMeterProps
             ]}
           />
         </View>
-        <View style={tw`absolute inset-y-0 w-0.5 self-center rounded-full bg-white`} />
+        <View style={tw`absolute left-1/2 h-3.5 w-0.5 rounded-full bg-white`} />
       </View>
     </View>
   );

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCameraScreenState } from '@/hooks/useCameraScreenState';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTrapState } from '@/hooks/useTrapState';
+import { formatTimeOfDay } from '@/lib/format/dateLabels';
 import { formatElapsedTime } from '@/lib/format/elapsedTime';
 import type { TrapStopReason } from '@/lib/trap/trapSession';
 
@@ -28,7 +28,7 @@ const STOP_EXPLANATIONS: Record<Exclude<TrapStopReason, 'disarm'>, { icon: IconN
   reconfiguration: { icon: 'scan-outline', message: 'A change of settings moved the zone out of view. Draw it again.' },
   appClosed: {
     icon: 'power-outline',
-    message: 'Eyering closed while Trap was watching. The times run to its last activity.',
+    message: 'Eyering closed while Trap was watching. Earlier captures are saved.',
   },
 };
 
@@ -40,7 +40,7 @@ export default function TrapSummarySheet(): ReactNode {
   // A white sheet must not light up a blank screen, least of all on a phone that has overheated.
   const isBlank = useCameraScreenState((state) => state.isBlank);
 
-  if (session === null) return null;
+  if (!session?.endedAt) return null;
   const { id, startedAt, endedAt, triggerCount, stopReason } = session;
 
   function showCaptures(): void {
@@ -56,10 +56,10 @@ export default function TrapSummarySheet(): ReactNode {
     >
       {stopReason !== null && stopReason !== 'disarm' && <Banner {...STOP_EXPLANATIONS[stopReason]} />}
       <View style={tw`flex-row gap-3`}>
-        <SummaryFigure label="Triggers saved" value={String(triggerCount)} />
+        <SummaryFigure label="Triggers" value={String(triggerCount)} />
         <SummaryFigure
-          label={`${dayjs(startedAt).format('HH:mm')} to ${dayjs(endedAt).format('HH:mm')}`}
-          value={formatElapsedTime(dayjs(endedAt).diff(startedAt))}
+          label={`Until ${formatTimeOfDay(endedAt)}`}
+          value={formatElapsedTime(Date.parse(endedAt) - Date.parse(startedAt))}
         />
       </View>
       {triggerCount > 0 ? (

@@ -72,7 +72,8 @@ export function createTrapController(dependencies: TrapDependencies): TrapContro
     const { circle } = eyepiece.store.getState();
     const zone = sensorZone && findVisibleZone(sensorZone, getFrameCrop(camera.store.getState()), circle);
     if (!shallow(zone, store.getState().zone)) store.setState({ zone });
-    zoneMonitor.setTarget(session && zone && { region: zone, circle, sensitivity: session.sensitivity });
+    const isWatching = session !== null && zone !== null && camera.store.getState().status === 'running';
+    zoneMonitor.setTarget(isWatching ? { region: zone, circle, sensitivity: session.sensitivity } : null);
   }
 
   function getStopReason(): SessionStopReason | null {

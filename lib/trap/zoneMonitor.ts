@@ -8,6 +8,7 @@ import { getRectCenter, type Rect } from '@/lib/geometry/rect';
 import type { TrackingController, TrackingState } from '@/lib/tracking/trackingController';
 
 import { THRESHOLDS_BY_SENSITIVITY, type Sensitivity } from './sensitivity';
+import { updateSettling, type Settling } from './settling';
 import { observeZone, type ZoneObservation } from './zoneObservation';
 
 type MonitorTarget = { region: Rect; circle: Circle; sensitivity: Sensitivity };
@@ -33,14 +34,20 @@ export function isDetectionUsed({ isEnabled, modelStatus }: TrackingState): bool
 export function createZoneMonitor({ frames, tracking, focus }: ZoneMonitorDependencies): ZoneMonitor {
   const observations = createEmitter<ZoneObservation>();
   let target: MonitorTarget | null = null;
+  let settling: Settling | null = null;
   let modelId = 0;
+
+  function restartModel(): void {
+    modelId += 1;
+    frames.updateRequest({ zoneMotion: target && { modelId, region: target.region, circle: target.circle } });
+  }
 
   function setTarget(nextTarget: MonitorTarget | null): void {
     const isSameView = shallow(target?.region, nextTarget?.region) && shallow(target?.circle, nextTarget?.circle);
     target = nextTarget;
     if (isSameView) return;
-    modelId += 1;
-    frames.updateRequest({ zoneMotion: target && { modelId, region: target.region, circle: target.circle } });
+    settling = null;
+    restartModel();
     tracking.setWatchZone(target && { region: target.region, hasMotion: false, motionBounds: null });
     focus.setRestPoint(target && getRectCenter(target.region));
   }
@@ -52,7 +59,9 @@ export function createZoneMonitor({ frames, tracking, focus }: ZoneMonitorDepend
     const observation = observeZone(measurements, THRESHOLDS_BY_SENSITIVITY[target.sensitivity]);
     const hasMotion = observation.hasForeground;
     tracking.setWatchZone({ region: target.region, hasMotion, motionBounds: hasMotion ? motion.bounds : null });
-    observations.emitEvent(observation);
+    settling = updateSettling(settling, observation);
+    if (settling.status === 'invalid') restartModel();
+    observations.emitEvent({ ...observation, hasSubject: observation.hasSubject && settling.status === 'settled' });
   });
 
   return { setTarget, addObservationListener: observations.addListener };

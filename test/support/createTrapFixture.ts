@@ -49,7 +49,7 @@ export function createTrapServices({ settings, ...options } = {}) {
   };
 }
 
-/** The whole runtime without screens, under fake timers, with Trap armed on PERCH_ZONE for half a second. */
+/** The whole runtime without screens, under fake timers, with Trap armed on PERCH_ZONE for a second. */
 export async function createTrapFixture({ options = {}, ...serviceOptions } = {}) {
   jest.useFakeTimers();
   jest.clearAllTimers();
@@ -61,6 +61,6 @@ export async function createTrapFixture({ options = {}, ...serviceOptions } = {}
   await jest.advanceTimersByTimeAsync(0);
   runtime.trap.setZone(PERCH_ZONE);
   runtime.trap.armTrap();
-  await services.playScene(500);
+  await services.playScene(1000);
   return { ...services, ...runtime, releaseLease };
 }

@@ -96,6 +96,7 @@ describe('pauseForPlayback', () => {
     cameraSession.startSession.mockClear();
 
     resumeTrap();
+    await playScene(1000);
     await playScene(2000, { bird: PERCHED_BIRD });
 
     expect(cameraSession.startSession).toHaveBeenCalledTimes(1);

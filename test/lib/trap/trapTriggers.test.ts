@@ -30,6 +30,19 @@ it.each([
   expect(readSessions()).toMatchObject([{ triggerCount }]);
 });
 
+it('learns the background again, without a trigger, when the tap on Arm has moved the scope', async () => {
+  const { trap, playScene } = await createTrapFixture({ settings: { detectionDefault: false } });
+  trap.disarmTrap();
+
+  trap.armTrap();
+  await playScene(200, { shake: { x: 0.1, y: 0.1 } });
+  await playScene(5000);
+  expect(trap.store.getState().session.triggerCount).toBe(0);
+
+  await playScene(1000, { bird: PERCHED_BIRD });
+  expect(trap.store.getState().session.triggerCount).toBe(1);
+});
+
 it('ignores a bird outside the zone', async () => {
   const { playScene, readCaptures } = await createTrapFixture();
 
