@@ -1,26 +1,28 @@
-import { CanvasSink } from 'mediabunny';
+import { BufferSource, CanvasSink, Input, MP4 } from 'mediabunny';
 
-import { withClipInput } from '@/lib/recording/clipInput';
 import type { FileSystem } from '@/lib/services/fileSystem';
 import type { VideoFrameExtractor } from '@/lib/services/videoFrameExtractor';
 
-async function encodeJpeg(image: HTMLCanvasElement | OffscreenCanvas): Promise<Uint8Array> {
-  const canvas = new OffscreenCanvas(image.width, image.height);
-  canvas.getContext('2d')!.drawImage(image, 0, 0);
-  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.95 });
-  return new Uint8Array(await jpeg.arrayBuffer());
+/** Synchronous, because `toBlob` runs in idle time, and the simulated camera can leave none for seconds. */
+function encodeJpeg(canvas: HTMLCanvasElement): Uint8Array {
+  const [, base64] = canvas.toDataURL('image/jpeg', 0.95).split(',');
+  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
 }
 
 export function createBrowserFrameExtractor(fileSystem: FileSystem): VideoFrameExtractor {
   return {
-    openVideo: async (path) => ({
-      readFrameJpeg: (timeS) =>
-        withClipInput(fileSystem, path, async ({ videoTrack }) => {
-          const frame = await new CanvasSink(videoTrack).getCanvas(timeS);
+    async openVideo(path) {
+      const input = new Input({ formats: [MP4], source: new BufferSource(await fileSystem.readFile(path)) });
+      const [videoTrack] = await input.getVideoTracks();
+      const sink = new CanvasSink(videoTrack);
+      return {
+        async readFrameJpeg(timeS) {
+          const frame = await sink.getCanvas(timeS);
           if (frame === null) throw new Error(`${path} has no frame at ${timeS} s`);
-          return encodeJpeg(frame.canvas);
-        }),
-      closeVideo: () => {},
-    }),
+          return encodeJpeg(frame.canvas as HTMLCanvasElement);
+        },
+        closeVideo: () => input.dispose(),
+      };
+    },
   };
 }

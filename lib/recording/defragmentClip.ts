@@ -45,7 +45,7 @@ async function copyTracks(clip: ClipInput, output: Output): Promise<void> {
 
 /**
  * Replaces a fragmented clip with a plain one that has the same packets, up to any truncation. A fragmented clip is
- * playable, so it is left as it is when the copy does not fit or fails.
+ * playable, so it is left as it is when the copy does not fit or fails. Never rejects.
  */
 export async function defragmentClip(storage: ClipStorage, path: FilePath): Promise<void> {
   const { fileSystem } = storage;
@@ -60,6 +60,6 @@ export async function defragmentClip(storage: ClipStorage, path: FilePath): Prom
     if (isCopied) await fileSystem.moveFile(copyPath, path);
   } catch (error) {
     console.warn(`defragmentClip failed for ${path}`, error);
-    await fileSystem.deleteFile(copyPath);
+    await fileSystem.deleteFile(copyPath).catch((cause) => console.warn(`Deleting ${copyPath} failed`, cause));
   }
 }

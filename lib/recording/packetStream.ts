@@ -3,12 +3,14 @@ import { clampValue } from '@/lib/geometry/scalar';
 import { FRAME_RATE } from '@/lib/services/cameraSession';
 import type { AudioFormat, MediaPacket, VideoFormat } from '@/lib/services/packetEncoder';
 
+import { FRAME_DURATION_US } from './packetReader';
 import { PacketRingBuffer } from './packetRingBuffer';
 
 /** A press is timed at touch-down, which can be this long before the tap is reported. */
 const RETENTION_MARGIN_US = 500_000;
 
 const CLOCK_SAMPLE_COUNT = FRAME_RATE;
+const MAX_BACKLOG_US = 1_000_000;
 
 /** The packets of one run of the encoder. */
 export type PacketStream = {
@@ -16,7 +18,7 @@ export type PacketStream = {
   /** Reports the packets that arrive from now on. Earlier ones are in `ring`. */
   addPacketListener: AddListener<MediaPacket>;
   ring: Pick<PacketRingBuffer, 'listVideoPackets' | 'listAudioPackets'>;
-  /** Returns the camera time of the video that had reached the app at `epochMs`, limited to the run so far. */
+  /** Returns the camera time of the video that was due to reach the app at `epochMs`, limited to this run. */
   getTimestampUs: (epochMs: number) => number;
   getEpochMs: (timestampUs: number) => number;
 };
@@ -34,6 +36,13 @@ export function createPacketStream(getPrerollSeconds: () => number): PacketStrea
   /** The smallest recent offset belongs to the packet that the JS thread delayed least. */
   function getClockOffsetMs(): number {
     return Math.min(...clockOffsetsMs);
+  }
+
+  function getTimestampUs(epochMs: number): number {
+    const timestampUs = Math.round((epochMs - getClockOffsetMs()) * 1000);
+    // Normally the newest frame is the current one. When the encoder has fallen behind, that frame is yet to come.
+    const isBehind = timestampUs - newestUs.video > 2 * FRAME_DURATION_US;
+    return clampValue(timestampUs, firstVideoUs, newestUs.video + (isBehind ? MAX_BACKLOG_US : 0));
   }
 
   function addPacket(packet: MediaPacket): void {
@@ -54,8 +63,7 @@ export function createPacketStream(getPrerollSeconds: () => number): PacketStrea
     addPacket,
     addPacketListener: packets.addListener,
     ring,
-    getTimestampUs: (epochMs) =>
-      clampValue(Math.round((epochMs - getClockOffsetMs()) * 1000), firstVideoUs, newestUs.video),
+    getTimestampUs,
     getEpochMs: (timestampUs) => Math.round(timestampUs / 1000 + getClockOffsetMs()),
   };
 }

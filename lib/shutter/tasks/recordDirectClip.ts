@@ -11,6 +11,7 @@ import type { StopSignal } from '@/lib/shutter/stopSignal';
 import { getExposureFields, saveMedia, type PendingSave, type SaveContext } from './saveMedia';
 
 const RECORDER_TIMEOUT = { milliseconds: 10_000 };
+const RECORDER_TIMEOUT_MESSAGE = 'The clip did not finish saving. Eyering will look for it the next time it opens.';
 
 export type DirectClipDependencies = {
   videoRecorder: VideoRecorder;
@@ -39,14 +40,17 @@ export async function recordDirectClip(
   context: SaveContext & DirectClipDependencies,
   request: Request,
 ): Promise<PendingSave> {
-  const { writer, videoRecorder, fileSystem, exposureControl, camera } = context;
+  const { writer, videoRecorder, fileSystem, exposureControl, camera, notifier } = context;
   const file = writer.allocateFile(videoRecorder.fileExtension, Date.now());
   const recorded = runRecorder(videoRecorder, file.path, request);
   const exposureFields = getExposureFields(exposureControl.getExposure());
-  await recorded.catch((error) => {
-    // A recorder that does not answer would refuse the next clip too.
-    if (error instanceof TimeoutError) camera.restartSession();
-  });
+  const [result] = await Promise.allSettled([recorded]);
+  if (result.status === 'rejected' && result.reason instanceof TimeoutError) {
+    // The recorder would refuse the next clip too. It may still complete this file, which start-up recovery adopts.
+    camera.restartSession();
+    notifier.showError(RECORDER_TIMEOUT_MESSAGE, result.reason);
+    return { saved: Promise.resolve([]) };
+  }
   const pendingDetails = recorded.then(async () => {
     const { size, durationMs } = await readClipInfo(fileSystem, file.path);
     return { ...size, ...exposureFields, durationMs, prerollSeconds: 0 };

@@ -9,12 +9,9 @@ import { computePrerollSeconds, type ClipPlan } from '@/lib/shutter/capturePlan'
 import type { PrerollRequest } from './prerollRequest';
 import { getExposureFields, saveMedia, type PendingSave, type SaveContext } from './saveMedia';
 
-/** A clip that can stay open for longer is written in fragments, so that a crash does not lose it. */
-const MAX_UNFRAGMENTED_POSTROLL_MS = 3000;
-
 type Context = SaveContext & ClipStorage & { exposureControl: Pick<ExposureControl, 'getExposure'> };
 
-/** Records a clip that starts in the ring buffer. */
+/** Records a clip that starts in the ring buffer. It is fragmented while open, so that a crash does not lose it. */
 export async function recordPrerollClip(
   context: Context,
   request: PrerollRequest,
@@ -25,13 +22,12 @@ export async function recordPrerollClip(
   const startUs = findClipStartUs(stream, pressUs - Math.min(prerollMs, plan.maxPrerollMs) * 1000);
   const endUs = Math.min(pressUs + plan.postrollMs * 1000, startUs + plan.maxDurationMs * 1000);
   const lastUs = endUs - FRAME_DURATION_US / 2;
-  const isFragmented = plan.postrollMs > MAX_UNFRAGMENTED_POSTROLL_MS;
   const file = context.writer.allocateFile(getClipExtension(stream.audioFormat), stream.getEpochMs(startUs));
   const exposureFields = getExposureFields(context.exposureControl.getExposure());
 
   const written = writeClip(context, {
     path: file.path,
-    isFragmented,
+    isFragmented: true,
     stream,
     mountRotation,
     startUs,
@@ -42,7 +38,7 @@ export async function recordPrerollClip(
   if (stream.getTimestampUs(Date.now()) >= lastUs) stopSignal.requestStop('durationCap');
 
   const pendingDetails = written.then(async ({ size, durationMs }) => {
-    if (isFragmented) await defragmentClip(context, file.path);
+    await defragmentClip(context, file.path);
     return { ...size, ...exposureFields, durationMs, prerollSeconds: computePrerollSeconds(startUs, pressUs) };
   });
   return { saved: saveMedia(context, file, pendingDetails) };

@@ -63,8 +63,10 @@ export async function takePrerollPhotos(context: Context, request: PrerollReques
   const [written] = await Promise.allSettled([pendingDetails]);
   if (written.status === 'rejected') return { saved: saveMedia(context, file, pendingDetails) };
 
-  const candidates = matchScoredFrames(timestampsUs, frameHistory.listScoredFrames());
-  const frames = selectFrames(candidates.filter((frame) => frame.timestampUs >= firstUs)).map((frame) => ({
+  // A clip that was stopped before `firstUs` gives index -1, and so its last frame.
+  const firstIndex = timestampsUs.findIndex((timestampUs) => timestampUs >= firstUs);
+  const candidates = matchScoredFrames(timestampsUs.slice(firstIndex), frameHistory.listScoredFrames());
+  const frames = selectFrames(candidates).map((frame) => ({
     // A quarter of a frame in, both "the frame shown at" (iOS) and "the nearest frame" (Android) mean this frame.
     timeS: (frame.timestampUs - startUs + FRAME_DURATION_US / 4) / 1e6,
     capturedAtMs: file.capturedAtMs + Math.round((frame.timestampUs - startUs) / 1000),

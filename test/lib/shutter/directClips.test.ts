@@ -67,7 +67,7 @@ it('times out, shows a message and stays usable when the recorder never answers 
   const completion = tapShutter();
   await jest.advanceTimersByTimeAsync(10_000);
   expect(await completion).toEqual([]);
-  expect(listMessages()).toEqual(['The clip could not be saved.']);
+  expect(listMessages()).toEqual(['The clip did not finish saving. Eyering will look for it the next time it opens.']);
 
   tapShutter();
   await jest.advanceTimersByTimeAsync(1000);

@@ -93,6 +93,20 @@ it('keeps the buffer as a clip when its frames cannot be extracted', async () =>
   expect(listMessages()).toEqual(['Not every photo could be made, so the moment is kept as a clip.']);
 });
 
+it('extracts the photos on return when the decoder fails in the background', async () => {
+  const { tapShutter, videoFrameExtractor, appLifecycle } = await createScoredFixture(60);
+  videoFrameExtractor.openVideo.mockImplementationOnce(async () => {
+    appLifecycle.setForeground(false);
+    throw new Error('decoder session invalidated');
+  });
+  const completion = tapShutter();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  appLifecycle.setForeground(true);
+
+  expect(await completion).toMatchObject(Array(11).fill({ kind: 'photo' }));
+});
+
 it('requests sharpness only while pre-roll is on', async () => {
   const { fakeCamera, settings } = await createScoredFixture(1);
   expect(fakeCamera.state.request.sharpness).toMatchObject({ subject: 'circle' });
