@@ -27,7 +27,7 @@ export default function CameraBanner(): ReactNode {
   const banner = selectBanner();
   return (
     banner && (
-      <View style={tw`mx-4 mt-1`}>
+      <View style={tw`mx-4 mt-5`}>
         <Banner {...banner} />
       </View>
     )

@@ -1,14 +1,22 @@
 import { useEffect, type ReactNode } from 'react';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useFrameCallback,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import tw from '@/components/ui/tw';
 import { useRuntime } from '@/hooks/useRuntime';
 import { denormalizeRect, FULL_FRAME, type Size } from '@/lib/geometry/rect';
+import { interpolateRects } from '@/lib/geometry/rectTransforms';
 
 import TrackingBoxOutline from './TrackingBoxOutline';
 
-const MOVE_TIMING = { duration: 90, easing: Easing.out(Easing.quad) };
+const MOVE_TIME_CONSTANT_MS = 35;
 const ACQUIRE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 const FADE_TIMING = { duration: 260 };
 const ACQUIRE_SCALE = 1.25;
@@ -19,30 +27,35 @@ type TrackingBoxProps = { previewSize: Size };
 export default function TrackingBox({ previewSize }: TrackingBoxProps): ReactNode {
   const { tracking } = useRuntime();
   const hasTrack = useStore(tracking.store, (state) => state.hasTrack);
-  const box = useSharedValue({ ...FULL_FRAME });
+  const isMotionReduced = useReducedMotion();
+  const trackedBox = useSharedValue(FULL_FRAME);
+  const drawnBox = useSharedValue(FULL_FRAME);
   const opacity = useSharedValue(0);
   const scale = useSharedValue(1);
 
   useEffect(() => {
     let isVisible = false;
     return tracking.addTrackListener(({ track }) => {
-      if (track === null) {
-        if (isVisible) opacity.set(withTiming(0, FADE_TIMING));
-      } else if (isVisible) {
-        box.set(withTiming(track.box, MOVE_TIMING));
-      } else {
-        // An object animation mutates the current value, so it must not be the tracker's own object.
-        box.set({ ...track.box });
+      if (track) trackedBox.set(track.box);
+      if (!track && isVisible) opacity.set(withTiming(0, FADE_TIMING));
+      if (track && !isVisible) {
+        drawnBox.set(track.box);
         scale.set(ACQUIRE_SCALE);
         scale.set(withTiming(1, ACQUIRE_TIMING));
         opacity.set(withTiming(1, ACQUIRE_TIMING));
       }
       isVisible = track !== null;
     });
-  }, [tracking, box, opacity, scale]);
+  }, [tracking, trackedBox, drawnBox, opacity, scale]);
+
+  const easingLoop = useFrameCallback(({ timeSincePreviousFrame }) => {
+    const fraction = isMotionReduced ? 1 : 1 - Math.exp(-(timeSincePreviousFrame ?? 0) / MOVE_TIME_CONSTANT_MS);
+    drawnBox.set(interpolateRects(drawnBox.get(), trackedBox.get(), fraction));
+  }, false);
+  useEffect(() => easingLoop.setActive(hasTrack), [easingLoop, hasTrack]);
 
   const animatedStyle = useAnimatedStyle(() => {
-    const { x, y, width, height } = denormalizeRect(box.get(), previewSize);
+    const { x, y, width, height } = denormalizeRect(drawnBox.get(), previewSize);
     return { left: x, top: y, width, height, opacity: opacity.get(), transform: [{ scale: scale.get() }] };
   });
 

@@ -8,6 +8,8 @@ import RowContent, { type RowContentProps } from '@/components/ui/RowContent';
 import Touchable from '@/components/ui/Touchable';
 import tw from '@/components/ui/tw';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useSettings } from '@/hooks/useSettings';
+import { describePrecision } from '@/lib/location/locationLabels';
 import type { PermissionName } from '@/lib/services/permissions';
 
 const ROWS: Record<PermissionName, RowContentProps> = {
@@ -20,7 +22,7 @@ const ROWS: Record<PermissionName, RowContentProps> = {
   },
   location: {
     title: 'Location (optional)',
-    subtitle: 'To note roughly where',
+    subtitle: 'To record where you were',
     icon: { name: 'location', color: 'indigo-500' },
   },
 };
@@ -30,11 +32,14 @@ type PermissionRowProps = { name: PermissionName };
 export default function PermissionRow({ name }: PermissionRowProps): ReactNode {
   const { permissions } = useRuntime();
   const status = useStore(permissions.store, (state) => state[name]);
-  const { title } = ROWS[name];
+  const precisionM = useSettings((settings) => settings.precisionM);
+  const { title, icon } = ROWS[name];
+  const subtitle =
+    name === 'location' && precisionM > 0 ? `Rounded ${describePrecision(precisionM)}` : ROWS[name].subtitle;
   const isDenied = status === 'denied';
 
   return (
-    <RowContent {...ROWS[name]}>
+    <RowContent title={title} subtitle={subtitle} icon={icon}>
       {status === 'granted' ? (
         <View accessible role="img" aria-label={`${title} allowed`}>
           <Icon name="checkmark-circle" size={26} color="emerald-600" />

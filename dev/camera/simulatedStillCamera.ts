@@ -3,7 +3,7 @@ import { writeCaptureExif } from '@/lib/jpeg/writeCaptureExif';
 import type { FileSystem } from '@/lib/services/fileSystem';
 import type { StillCamera } from '@/lib/services/stillCamera';
 
-import { createCanvasContext } from './canvas';
+import { createCanvasContext, encodeJpeg } from './canvas';
 import { fillCanvas, renderFrame, type OpticsState } from './renderFrame';
 import type { Scene } from './scene';
 
@@ -41,9 +41,7 @@ export function createSimulatedStillCamera(fileSystem: FileSystem, scene: Scene,
       const { exposure } = optics;
       const capturedAtMs = Date.now();
       const canvas = renderUprightPhoto();
-      const blob = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, 'image/jpeg', 0.95));
-      const bytes = new Uint8Array(await blob!.arrayBuffer());
-      await fileSystem.writeFile(path, writeCaptureExif(bytes, { capturedAtMs, ...exposure }));
+      await fileSystem.writeFile(path, writeCaptureExif(encodeJpeg(canvas), { capturedAtMs, ...exposure }));
       return { size: { width: canvas.width, height: canvas.height }, exposure };
     },
   };
