@@ -1,17 +1,29 @@
 import { Skia } from '@shopify/react-native-skia';
-import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { createWorkletRuntime, runOnRuntimeAsync, type WorkletRuntime } from 'react-native-worklets';
 
 import { createSkiaImageProcessor } from '@/lib/fringe/skiaImageProcessor';
 import type { FileSystem } from '@/lib/services/fileSystem';
 import type { ImageProcessor } from '@/lib/services/imageProcessor';
 
-import { createPreview } from './createPreview';
+import { renderJpegBytes } from './manipulatorOutput';
+
+const PREVIEW_JPEG_QUALITY = 0.9;
 
 export function createDeviceImageProcessor(fileSystem: Pick<FileSystem, 'getUri'>): ImageProcessor {
-  // The runtime has one thread, on which Skia creates a GPU context of its own.
-  const runtime = createWorkletRuntime({ name: 'imaging' });
+  // Created on first use, so that it does not delay start-up. It has one thread, with its own Skia GPU context.
+  let runtime: WorkletRuntime | undefined;
+
   return createSkiaImageProcessor({
-    runTask: (task, ...taskArguments) => runOnRuntimeAsync(runtime, task, Skia, ...taskArguments),
-    createPreview: (path, region, outputSize) => createPreview(fileSystem.getUri(path), region, outputSize),
+    runTask(task, ...taskArguments) {
+      runtime ??= createWorkletRuntime({ name: 'imaging' });
+      return runOnRuntimeAsync(runtime, task, Skia, ...taskArguments);
+    },
+    createPreview(path, { x, y, width, height }, outputSize) {
+      const context = ImageManipulator.manipulate(fileSystem.getUri(path))
+        .crop({ originX: x, originY: y, width, height })
+        .resize(outputSize);
+      return renderJpegBytes(context, PREVIEW_JPEG_QUALITY);
+    },
   });
 }

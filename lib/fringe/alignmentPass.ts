@@ -3,8 +3,8 @@ import type { Size } from '@/lib/geometry/rect';
 import { computeMaxDisplacementPx, type Aberration } from './aberration';
 import type { ShaderPass, ShaderProgram } from './skia/shaderPass';
 
-/** Four bilinear taps at this offset blur luma as much as 4:2:0 encoding and decoding blur chroma. */
-export const CHROMA_BLUR_RADIUS_PX = 0.7;
+/** Four bilinear taps at this offset approximate a 3 x 3 box blur. */
+export const DETAIL_BLUR_RADIUS_PX = 0.7;
 
 /**
  * A JPEG stores chroma at half resolution, so the finest detail of all three decoded channels is the same luma detail,
@@ -20,6 +20,10 @@ uniform float blurRadius;
 uniform float detailGain;
 
 const float3 LUMA_WEIGHTS = float3(0.299, 0.587, 0.114);
+// Leaves the base's luma as soft as 4:2:0 encoding and decoding leave its chroma.
+const float DETAIL_PER_HIGH_PASS = 1.2;
+// Offsets part of what thin coloured lines lose when the photo is encoded again.
+const float CHROMA_SHARPENING = 0.5;
 
 // Returns the base in rgb and the luma detail in a.
 float4 splitDetail(float2 point) {
@@ -28,8 +32,10 @@ float4 splitDetail(float2 point) {
   sum += source.eval(point - blurRadius).rgb;
   sum += source.eval(point + float2(blurRadius, -blurRadius)).rgb;
   sum += source.eval(point - float2(blurRadius, -blurRadius)).rgb;
-  float detail = dot(color - 0.25 * sum, LUMA_WEIGHTS);
-  return float4(color - detail, detail);
+  float3 highPass = color - 0.25 * sum;
+  float lumaHighPass = dot(highPass, LUMA_WEIGHTS);
+  float detail = DETAIL_PER_HIGH_PASS * lumaHighPass;
+  return float4(color - detail + CHROMA_SHARPENING * (highPass - lumaHighPass), detail);
 }
 
 half4 main(float2 point) {
@@ -47,8 +53,8 @@ function listUniforms({ red, blue }: Aberration, blurRadiusPx: number, detailGai
 /** Moves red and blue onto green. */
 export function createAlignmentPass(aberration: Aberration, photoSize: Size): ShaderPass {
   'worklet';
-  const reachPx = computeMaxDisplacementPx(aberration, photoSize) + CHROMA_BLUR_RADIUS_PX;
-  return { sksl: ALIGNMENT_SKSL, uniforms: listUniforms(aberration, CHROMA_BLUR_RADIUS_PX, 1), reachPx };
+  const reachPx = computeMaxDisplacementPx(aberration, photoSize) + DETAIL_BLUR_RADIUS_PX;
+  return { sksl: ALIGNMENT_SKSL, uniforms: listUniforms(aberration, DETAIL_BLUR_RADIUS_PX, 1), reachPx };
 }
 
 /** As `createAlignmentPass`, but outputs only the base, in which the three channels are equally sharp. */

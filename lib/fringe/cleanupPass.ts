@@ -24,10 +24,12 @@ float2 getChroma(float3 color) {
   return color.rb - color.g;
 }
 
-// Returns 1 from violet to magenta and for their complements, the greens, and 0 for red, yellow, cyan and blue.
+// Returns 1 from violet to magenta and for pure green, and 0 for red, yellow, leaf green, cyan and sky blue.
 float weighFringeHue(float2 chroma) {
-  float redShare = chroma.x * sign(chroma.y) / (abs(chroma.x) + abs(chroma.y) + 0.001);
-  return smoothstep(-0.05, 0.1, redShare) * (1 - smoothstep(0.6, 0.72, redShare));
+  float sum = chroma.x + chroma.y;
+  float redShare = chroma.x * sign(sum) / max(abs(sum), 0.001);
+  float minRedShare = sum > 0 ? -0.05 : 0.25;
+  return smoothstep(minRedShare, minRedShare + 0.15, redShare) * (1 - smoothstep(0.6, 0.72, redShare));
 }
 
 // Returns 1 across an edge between a highlight and a much darker area.

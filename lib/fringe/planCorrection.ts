@@ -3,8 +3,9 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Point } from '@/lib/geometry/rect';
 
 import { createAlignmentPass } from './alignmentPass';
+import { isAlignmentAccepted, isCleanupAccepted } from './analysis/acceptPass';
 import { estimateAberration } from './analysis/estimateAberration';
-import { isCleanImprovement, scoreFringes } from './analysis/scoreFringes';
+import { scoreFringes } from './analysis/scoreFringes';
 import { createCleanupPass } from './cleanupPass';
 import { getBounds, type SkiaApi } from './skia/images';
 import type { ShaderPass } from './skia/shaderPass';
@@ -25,15 +26,12 @@ export function planCorrection(skia: SkiaApi, photo: SkImage, edgePoints: Point[
   const bounds = getBounds(photo);
   const alignmentPass = createAlignmentPass(estimateAberration(skia, photo, fitPoints), bounds);
   const isFitPlausible = alignmentPass.reachPx <= MAX_REACH_PER_LONG_SIDE * Math.max(bounds.width, bounds.height);
-  const cleanupPass = createCleanupPass(bounds);
+  const originalScores = scoreFringes(skia, photo, [], validationPoints);
+  const alignedScores = scoreFringes(skia, photo, [alignmentPass], validationPoints);
+  const isAligned = isFitPlausible && isAlignmentAccepted(originalScores, alignedScores);
+  const passes = isAligned ? [alignmentPass] : [];
 
-  const acceptedPasses: ShaderPass[] = [];
-  let scores = scoreFringes(skia, photo, acceptedPasses, validationPoints);
-  for (const pass of isFitPlausible ? [alignmentPass, cleanupPass] : [cleanupPass]) {
-    const newScores = scoreFringes(skia, photo, [...acceptedPasses, pass], validationPoints);
-    if (!isCleanImprovement(scores, newScores)) continue;
-    acceptedPasses.push(pass);
-    scores = newScores;
-  }
-  return acceptedPasses;
+  const passesWithCleanup = [...passes, createCleanupPass(bounds)];
+  const cleanedScores = scoreFringes(skia, photo, passesWithCleanup, validationPoints);
+  return isCleanupAccepted(isAligned ? alignedScores : originalScores, cleanedScores) ? passesWithCleanup : passes;
 }

@@ -1,13 +1,13 @@
 import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
 import { NO_ABERRATION, type Aberration } from '@/lib/fringe/aberration';
-import { CHROMA_BLUR_RADIUS_PX, createAlignedBaseProgram } from '@/lib/fringe/alignmentPass';
+import { DETAIL_BLUR_RADIUS_PX, createAlignedBaseProgram } from '@/lib/fringe/alignmentPass';
 import { createImageShader, getBounds, renderShader, type SkiaApi } from '@/lib/fringe/skia/images';
 import { runWithResources, type TrackResource } from '@/lib/fringe/skia/resources';
 import { compileShader } from '@/lib/fringe/skia/shaderPass';
 import type { Point } from '@/lib/geometry/rect';
 
-import { measureTile } from './measureTile';
+import { FINEST_SPACING_PX, measureTile } from './measureTile';
 import { refineDisplacement } from './refineDisplacement';
 import { sampleTiles } from './sampleTiles';
 
@@ -41,9 +41,9 @@ export function estimateAberration(skia: SkiaApi, photo: SkImage, centers: Point
     let aberration = NO_ABERRATION;
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
       const levelIndex = Math.max(0, levels.length - 1 - stepIndex);
-      const spacingPx = 2 ** (levelIndex + 1);
+      const spacingPx = FINEST_SPACING_PX * 2 ** levelIndex;
       // In a reduced level, chroma is already as sharp as luma.
-      const program = createAlignedBaseProgram(aberration, levelIndex === 0 ? CHROMA_BLUR_RADIUS_PX : 0);
+      const program = createAlignedBaseProgram(aberration, levelIndex === 0 ? DETAIL_BLUR_RADIUS_PX : 0);
       const shader = trackResource(compileShader(skia, program, levels[levelIndex]));
       const tiles = sampleTiles(skia, shader, centers, spacingPx).map((tile) => measureTile(tile, MAX_UNCLIPPED_LEVEL));
       const redMeasurements = tiles.map((tile) => tile.red);

@@ -1,5 +1,9 @@
 /** Samples on each side of a tile. The outermost ones only supply gradients. */
 export const TILE_SAMPLE_COUNT = 12;
+/** At full resolution, one tile sample covers one chroma sample of a 4:2:0 JPEG. */
+export const FINEST_SPACING_PX = 2;
+/** The residual variance that noise and 8-bit rounding leave in a tile without fringes. */
+export const NOISE_VARIANCE = 2;
 
 const ROW_LENGTH = 4 * TILE_SAMPLE_COUNT;
 const INNER_SAMPLE_COUNT = (TILE_SAMPLE_COUNT - 2) ** 2;
@@ -16,7 +20,7 @@ export type TileMeasurement = { red: ChannelMeasurement; blue: ChannelMeasuremen
 /** `pixels` is one RGBA tile. Samples with a channel above `maxLevel` are excluded. */
 export function measureTile(pixels: Uint8Array, maxLevel: number): TileMeasurement {
   'worklet';
-  // Sums of r, g, b, the green gradients x and y, and their products. Locals are much faster than fields on Hermes.
+  // Sums of r, g, b, the green gradients x and y, and their products. An interpreter is fastest on locals.
   let [count, sumR, sumG, sumB, sumX, sumY] = [0, 0, 0, 0, 0, 0];
   let [sumGG, sumGX, sumGY, sumXX, sumXY, sumYY] = [0, 0, 0, 0, 0, 0];
   let [sumRR, sumRG, sumRX, sumRY, sumBB, sumBG, sumBX, sumBY] = [0, 0, 0, 0, 0, 0, 0, 0];

@@ -1,12 +1,9 @@
 import type { ChannelDisplacement } from '@/lib/fringe/aberration';
 import type { Point } from '@/lib/geometry/rect';
 
-import type { ChannelMeasurement } from './measureTile';
+import { NOISE_VARIANCE, type ChannelMeasurement } from './measureTile';
 
 type Vector3 = number[];
-
-/** The residual variance that noise and 8-bit rounding leave in a tile without fringes. */
-export const NOISE_VARIANCE = 2;
 
 /** Keeps a parameter where it is when no tile constrains it, as with edges that all run one way. */
 const DAMPING = 2;

@@ -5,36 +5,43 @@ import { runWithResources } from '@/lib/fringe/skia/resources';
 import { compileShader, type ShaderPass } from '@/lib/fringe/skia/shaderPass';
 import type { Point } from '@/lib/geometry/rect';
 
-import { measureTile } from './measureTile';
-import { NOISE_VARIANCE } from './refineDisplacement';
+import { FINEST_SPACING_PX, measureTile, NOISE_VARIANCE } from './measureTile';
 import { sampleTiles } from './sampleTiles';
 
-const MIN_IMPROVEMENT = 0.08;
-/** A tile whose score grows by this factor shows an artifact. */
-const ARTIFACT_SCORE_RATIO = 1.5;
-const MAX_ARTIFACT_TILE_SHARE = 0.05;
+/** Both scores are in 8-bit levels, and lower is better. */
+export type TileScore = {
+  /** The RMS of the part of red and blue that green does not explain. */
+  residual: number;
+  /** The mean amount by which red and blue are both above green (purple) or both below it (green). */
+  tint: number;
+};
 
-/**
- * Returns the fringe score of each tile after `passes`: the RMS of red and blue, in levels, that green does not
- * explain. Clipped pixels count, because purple fringes lie beside them.
- */
-export function scoreFringes(skia: SkiaApi, photo: SkImage, passes: ShaderPass[], centers: Point[]): number[] {
+function computeResidual(pixels: Uint8Array): number {
+  'worklet';
+  // Clipped pixels count here, so that the scores before and after a pass cover the same pixels.
+  const { red, blue } = measureTile(pixels, 255);
+  return Math.sqrt((red.residualVariance + blue.residualVariance) / 2 + NOISE_VARIANCE);
+}
+
+function computeTint(pixels: Uint8Array): number {
+  'worklet';
+  let sum = 0;
+  for (let offset = 0; offset < pixels.length; offset += 4) {
+    const red = pixels[offset] - pixels[offset + 1];
+    const blue = pixels[offset + 2] - pixels[offset + 1];
+    if (red > 0 && blue > 0) sum += Math.min(red, blue);
+    if (red < 0 && blue < 0) sum -= Math.max(red, blue);
+  }
+  return sum / (pixels.length / 4);
+}
+
+/** Scores the tile at each of `centers` as `passes` would render it. */
+export function scoreFringes(skia: SkiaApi, photo: SkImage, passes: ShaderPass[], centers: Point[]): TileScore[] {
   'worklet';
   return runWithResources((trackResource) => {
     let shader = trackResource(createImageShader(skia, photo, getBounds(photo)));
     for (const pass of passes) shader = trackResource(compileShader(skia, pass, shader));
-    return sampleTiles(skia, shader, centers, 2).map((tile) => {
-      const { red, blue } = measureTile(tile, 255);
-      return Math.sqrt((red.residualVariance + blue.residualVariance) / 2 + NOISE_VARIANCE);
-    });
+    const tiles = sampleTiles(skia, shader, centers, FINEST_SPACING_PX);
+    return tiles.map((pixels) => ({ residual: computeResidual(pixels), tint: computeTint(pixels) }));
   });
-}
-
-/** True when the geometric mean of the scores falls by `MIN_IMPROVEMENT` and almost no tile shows an artifact. */
-export function isCleanImprovement(scoresBefore: number[], scoresAfter: number[]): boolean {
-  'worklet';
-  const ratios = scoresAfter.map((score, index) => score / scoresBefore[index]);
-  const meanRatio = Math.exp(ratios.reduce((sum, ratio) => sum + Math.log(ratio), 0) / ratios.length);
-  const artifactTileCount = ratios.filter((ratio) => ratio > ARTIFACT_SCORE_RATIO).length;
-  return meanRatio <= 1 - MIN_IMPROVEMENT && artifactTileCount <= MAX_ARTIFACT_TILE_SHARE * ratios.length;
 }
