@@ -36,6 +36,10 @@ export class PacketRingBuffer {
     return this.groups.slice(distancesUs.indexOf(Math.min(...distancesUs))).flatMap((group) => group.packets);
   }
 
+  getOldestVideoUs(): number {
+    return this.groups.at(0)?.startUs ?? Infinity;
+  }
+
   listAudioPackets(): MediaPacket[] {
     return [...this.audioPackets];
   }

@@ -18,7 +18,7 @@ export type PacketStream = {
   /** Reports the packets that arrive from now on. Earlier ones are in `ring`. */
   addPacketListener: AddListener<MediaPacket>;
   ring: Pick<PacketRingBuffer, 'listVideoPackets' | 'listAudioPackets'>;
-  /** Returns the camera time of the video that was due to reach the app at `epochMs`, limited to this run. */
+  /** Returns the camera time of the video that was due to reach the app at `epochMs`, limited to the buffer. */
   getTimestampUs: (epochMs: number) => number;
   getEpochMs: (timestampUs: number) => number;
 };
@@ -31,7 +31,6 @@ export function createPacketStream(getPrerollSeconds: () => number): PacketStrea
   const packets = createEmitter<MediaPacket>();
   const clockOffsetsMs: number[] = [];
   const newestUs = { video: -Infinity, audio: -Infinity };
-  let firstVideoUs = Infinity;
 
   /** The smallest recent offset belongs to the packet that the JS thread delayed least. */
   function getClockOffsetMs(): number {
@@ -42,7 +41,7 @@ export function createPacketStream(getPrerollSeconds: () => number): PacketStrea
     const timestampUs = Math.round((epochMs - getClockOffsetMs()) * 1000);
     // Normally the newest frame is the current one. When the encoder has fallen behind, that frame is yet to come.
     const isBehind = timestampUs - newestUs.video > 2 * FRAME_DURATION_US;
-    return clampValue(timestampUs, firstVideoUs, newestUs.video + (isBehind ? MAX_BACKLOG_US : 0));
+    return clampValue(timestampUs, ring.getOldestVideoUs(), newestUs.video + (isBehind ? MAX_BACKLOG_US : 0));
   }
 
   function addPacket(packet: MediaPacket): void {
@@ -51,7 +50,6 @@ export function createPacketStream(getPrerollSeconds: () => number): PacketStrea
     if (packet.timestampUs <= newestUs[track]) return;
     newestUs[track] = packet.timestampUs;
     if (track === 'video') {
-      firstVideoUs = Math.min(firstVideoUs, packet.timestampUs);
       clockOffsetsMs.push(Date.now() - packet.timestampUs / 1000);
       if (clockOffsetsMs.length > CLOCK_SAMPLE_COUNT) clockOffsetsMs.shift();
     }
