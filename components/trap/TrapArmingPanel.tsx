@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import Button from '@/components/ui/Button';
@@ -47,8 +47,12 @@ export default function TrapArmingPanel({ isCollapsed, onCollapsedChange }: Trap
   }
 
   return (
-    <Panel style={tw`gap-2.5 px-3.5 py-3`}>
-      {showsOptions && <TrapOptionControls />}
+    <Panel style={tw`shrink gap-2.5 px-3.5 py-3`}>
+      {showsOptions && (
+        <ScrollView alwaysBounceVertical={false}>
+          <TrapOptionControls />
+        </ScrollView>
+      )}
       {showsZoneButtons && <ZoneButtons zone={zone} />}
       {!usesDetection && <PanelNote isWarning message="Detection is off, so any movement triggers." />}
       {blockReason && <PanelNote isWarning={blockReason !== 'noZone'} message={BLOCK_MESSAGES[blockReason]} />}

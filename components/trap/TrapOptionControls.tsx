@@ -24,13 +24,14 @@ export default function TrapOptionControls(): ReactNode {
   const options = useTrapState((state) => state.options);
   return (
     <View>
-      <View style={tw`flex-row flex-wrap items-center justify-between`}>
-        <AppText style={tw`text-sm`}>Sensitivity</AppText>
+      <View style={tw`flex-row flex-wrap items-center`}>
+        <AppText style={tw`grow text-sm`}>Sensitivity</AppText>
         <SegmentedControl
           label="Sensitivity, where 5 is the most sensitive"
           segments={SENSITIVITY_SEGMENTS}
           value={options.sensitivity}
           onChange={(sensitivity) => trap.updateOptions({ sensitivity })}
+          style={tw`grow`}
         />
       </View>
       <View style={tw`flex-row items-center gap-2`}>

@@ -23,7 +23,7 @@ export function drawZoneAroundPerch(page) {
 }
 
 export async function waitForTrapStatus(page, name) {
-  await expect(page.getByRole('heading', { name })).toBeVisible();
+  await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 
 export async function armTrap(page) {

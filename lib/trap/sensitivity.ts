@@ -9,8 +9,8 @@ export type TriggerThresholds = {
 
 export const THRESHOLDS_BY_SENSITIVITY: Record<Sensitivity, TriggerThresholds> = {
   1: { minAreaFraction: 0.06, minConfidence: 0.6 },
-  2: { minAreaFraction: 0.03, minConfidence: 0.5 },
-  3: { minAreaFraction: 0.015, minConfidence: 0.4 },
-  4: { minAreaFraction: 0.01, minConfidence: 0.3 },
-  5: { minAreaFraction: 0.006, minConfidence: 0.2 },
+  2: { minAreaFraction: 0.03, minConfidence: 0.45 },
+  3: { minAreaFraction: 0.015, minConfidence: 0.3 },
+  4: { minAreaFraction: 0.01, minConfidence: 0.22 },
+  5: { minAreaFraction: 0.006, minConfidence: 0.15 },
 };

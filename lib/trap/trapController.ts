@@ -14,7 +14,7 @@ import type { KeyValueStore } from '@/lib/services/keyValueStore';
 import type { BlockReason } from '@/lib/shutter/captureRequest';
 import type { ShutterController } from '@/lib/shutter/shutterController';
 
-import type { TrapOptions, TrapSession } from './trapSession';
+import { closeAbandonedSession, type TrapOptions, type TrapSession } from './trapSession';
 import { startTrapSession, type TrapSessionRunner } from './trapSessionRunner';
 import { createTrapSessionStorage } from './trapSessionStorage';
 import { getArmBlockReason, INITIAL_TRAP_STATE, type PauseReason, type TrapState } from './trapState';
@@ -131,14 +131,9 @@ export function createTrapController(dependencies: TrapDependencies): TrapContro
   }
 
   async function recoverSessions(): Promise<void> {
-    for (const session of await storage.listOpenSessions()) {
-      if (session.id === store.getState().session?.id) continue;
-      const endedSession: TrapSession = {
-        ...session,
-        state: 'stopped',
-        stopReason: 'appClosed',
-        endedAt: session.updatedAt,
-      };
+    const openSessions = await storage.listOpenSessions();
+    const abandonedSessions = openSessions.filter(({ id }) => id !== store.getState().session?.id);
+    for (const endedSession of abandonedSessions.map(closeAbandonedSession)) {
       store.setState({ endedSession, isSummaryOpen: true });
       await storage.saveSession(endedSession);
     }

@@ -31,3 +31,8 @@ export type TrapOptions = Pick<TrapSession, 'sensitivity' | 'cooldownS' | 'outpu
 export type TrapStopReason = NonNullable<TrapSession['stopReason']>;
 
 export const DEFAULT_TRAP_OPTIONS: TrapOptions = { sensitivity: 3, cooldownS: 10, output: 'photos' };
+
+/** Ends a session that was open when the app was killed, at its last stored change. */
+export function closeAbandonedSession(session: TrapSession): TrapSession {
+  return { ...session, state: 'stopped', stopReason: 'appClosed', endedAt: session.updatedAt };
+}

@@ -3,7 +3,7 @@ import type { StopReason } from '@/lib/shutter/captureRequest';
 import type { TrapOptions, TrapStopReason } from './trapSession';
 import type { ZoneObservation } from './zoneObservation';
 
-export const TRIGGER_PERSISTENCE_MS = 500;
+const TRIGGER_PERSISTENCE_MS = 500;
 export const EMPTY_ZONE_TIMEOUT_MS = 3000;
 /** A subject that is missed for no longer than this does not restart TRIGGER_PERSISTENCE_MS. */
 const MAX_SUBJECT_GAP_MS = 200;
@@ -33,7 +33,7 @@ export type TrapEvent =
   | { type: 'pause' }
   | { type: 'stop'; reason: SessionStopReason };
 
-export type TrapEffect =
+type TrapEffect =
   { type: 'startCapture'; firstMotionTimestampMs: number } | { type: 'stopRecording'; reason: StopReason };
 
 type Transition = { phase: TrapPhase; effect?: TrapEffect };
