@@ -23,7 +23,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
   const colors = isCameraSelected ? DARK_COLORS : LIGHT_COLORS;
 
   return (
-    <View style={tw`bg-gray-50`}>
+    <View style={tw.style(isCameraSelected ? 'bg-black' : 'bg-gray-50')}>
       {!isCameraSelected && <TrapWatchingBar />}
       <View role="tablist" style={[tw`flex-row border-t ${colors.bar}`, { paddingBottom: insets.bottom }]}>
         {TABS.map(({ name, icon }) => {

@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, cleanup, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { PHOTO_FRAME_SIZE } from '@/test/fakes/fakeCamera';
-import { pressControl, renderWithServices } from '@/test/support/renderApp';
+import { advanceTime, pressControl, renderWithServices } from '@/test/support/renderApp';
 
 const FRAME_INTERVAL_MS = 33;
 const BIRD_BOX = { x: 0.5, y: 0.25, width: 0.25, height: 0.125 };
@@ -43,6 +43,12 @@ async function renderTrackedBird() {
   await playFrames(1500);
   return { ...services, onRender, playFrames };
 }
+
+// Reanimated unregisters a frame callback on a timer, and would otherwise not restart its loop in the next test.
+afterEach(async () => {
+  cleanup();
+  await advanceTime(100);
+});
 
 it('draws an off-centre box at its position in the 393 x 524 preview', async () => {
   await renderTrackedBird();
