@@ -17,7 +17,7 @@ async function loadWebGlSkia(): Promise<SkiaApi> {
   const gpuContext = CanvasKit.MakeWebGLContext(CanvasKit.GetWebGLContext(new OffscreenCanvas(1, 1)))!;
   skia.Surface.MakeOffscreen = (width, height) =>
     new JsiSkSurface(CanvasKit, CanvasKit.MakeRenderTarget(gpuContext, width, height)!);
-  return skia;
+  return skia as unknown as SkiaApi;
 }
 
 async function createPreview(uri: string, { x, y, width, height }: Rect, outputSize: Size): Promise<Uint8Array> {

@@ -9,7 +9,8 @@ import type { FileSystem } from '@/lib/services/fileSystem';
 let skiaPromise: Promise<SkiaApi> | undefined;
 
 export function loadSkia(): Promise<SkiaApi> {
-  skiaPromise ??= loadCanvasKit().then(JsiSkApi);
+  // Each build of the package has its own copy of the same type declarations.
+  skiaPromise ??= loadCanvasKit().then((canvasKit) => JsiSkApi(canvasKit) as unknown as SkiaApi);
   return skiaPromise;
 }
 
