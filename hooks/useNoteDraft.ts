@@ -9,13 +9,13 @@ type NoteDraft = { note: string; hasSaveFailed: boolean; setNote: (note: string)
 /** Holds typed text, also after a failed save. It saves by itself when the app leaves the foreground and on unmount. */
 export function useNoteDraft(groupKey: GroupKey, storedNote: string): NoteDraft {
   const { captures, notifier, services } = useRuntime();
-  const [draft, setDraft] = useState<string | null>(null);
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const [draft, setDraft] = useState(() => captures.getUnsavedNote(groupKey));
+  const [hasSaveFailed, setHasSaveFailed] = useState(draft !== null);
   const note = draft ?? storedNote;
 
   function saveNote(): void {
+    if (note === storedNote && !hasSaveFailed) return;
     setHasSaveFailed(false);
-    if (note === storedNote) return;
     captures.saveNote(groupKey, note).catch((error) => {
       setHasSaveFailed(true);
       notifier.showError('Your note could not be saved. Open it to try again.', error);

@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 
+import { renderJpegFile } from '@/device/imaging/manipulatorOutput';
 import type { FilePath, FileSystem } from '@/lib/services/fileSystem';
 import { THUMBNAIL_JPEG_QUALITY, THUMBNAIL_WIDTH, type ThumbnailGenerator } from '@/lib/services/thumbnailGenerator';
 import type { VideoFrameExtractor } from '@/lib/services/videoFrameExtractor';
@@ -12,11 +13,8 @@ export function createDeviceThumbnailGenerator(
   /** The manipulator applies the Exif orientation as it decodes. */
   async function downscaleJpeg(sourcePath: FilePath, targetPath: FilePath): Promise<void> {
     const context = ImageManipulator.manipulate(fileSystem.getUri(sourcePath)).resize({ width: THUMBNAIL_WIDTH });
-    const image = await context.renderAsync().finally(() => context.release());
-    const { uri } = await image
-      .saveAsync({ format: SaveFormat.JPEG, compress: THUMBNAIL_JPEG_QUALITY })
-      .finally(() => image.release());
-    await new File(uri).move(new File(fileSystem.getUri(targetPath)), { overwrite: true });
+    const jpegFile = await renderJpegFile(context, THUMBNAIL_JPEG_QUALITY);
+    await jpegFile.move(new File(fileSystem.getUri(targetPath)), { overwrite: true });
   }
 
   async function writeFirstFrame(sourcePath: FilePath, targetPath: FilePath): Promise<void> {

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, openApp } from '@/e2e/support/app';
+import { getButton, openApp, waitForTrack } from '@/e2e/support/app';
 import { openSampleCaptures } from '@/e2e/support/sampleCaptures';
 import { saveScreenshots } from '@/e2e/support/saveScreenshots';
 
@@ -48,6 +48,7 @@ test('photo left unchanged, then with its file missing', async ({ page }) => {
 test('clip without photo library access', async ({ page }) => {
   const settings = { prerollOutput: 'clip', clipResolution: '720' };
   await openApp(page, { settings, permissions: { photoLibrary: 'denied' } });
+  await waitForTrack(page);
   await getButton(page, 'Record clip').click();
   await page.waitForTimeout(4000);
   await getButton(page, 'Stop recording').click();

@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { getButton, openApp, openTab, setSimulatorState } from '@/e2e/support/app';
 import { openSampleCaptures } from '@/e2e/support/sampleCaptures';
 import { saveScreenshots } from '@/e2e/support/saveScreenshots';
+import { armTrap, drawZoneAroundPerch, openTrapOnEmptyPerch } from '@/e2e/support/trap';
 
 test('list, selection and deletion', async ({ page }) => {
   await openSampleCaptures(page);
@@ -62,11 +63,10 @@ test('loading and error', async ({ page }) => {
 });
 
 test('filtered to one Trap session', async ({ page }) => {
-  await openApp(page, { settings: { detectionDefault: false, fringeCorrection: false } });
-  await page.getByTestId('camera-preview').click();
-  await setSimulatorState(page, 'scene', { isBirdHopping: true });
-  await page.getByRole('radio', { name: 'Trap' }).click();
-  await getButton(page, 'Arm').click();
+  await openTrapOnEmptyPerch(page);
+  await drawZoneAroundPerch(page);
+  await armTrap(page);
+  await setSimulatorState(page, 'scene', { isBirdPresent: true });
   await expect(getButton(page, 'Last capture').locator('img')).toBeVisible();
   await getButton(page, 'Disarm').click();
   await getButton(page, 'View captures').click();

@@ -15,20 +15,29 @@ const BIRD_POSITION = { left: 741, top: 640 };
 const BIRD_CENTER = { x: BIRD_POSITION.left + 282, y: BIRD_POSITION.top + 359 };
 
 const COMMON_FIELDS = {
-  ...{ width: 3024, height: 4032, iso: 200, shutterS: 1 / 500, lens: 'tele', zoom: 1.4 },
-  ...{ lat: 50.731225, lon: -1.754159, precisionM: 200, correctionState: 'skipped', savedToLibrary: true },
+  width: 3024,
+  height: 4032,
+  iso: 200,
+  shutterS: 1 / 500,
+  lens: 'tele',
+  zoom: 1.4,
+  lat: 50.731225,
+  lon: -1.754159,
+  precisionM: 200,
+  correctionState: 'skipped',
+  savedToLibrary: true,
 };
 
 const SAMPLE_PRESSES = [
   {
     time: [0, 7, 41],
     frameCount: 11,
-    crop: { width: 960 },
+    crop: { width: 1240 },
     fields: {
       source: 'preroll',
       prerollSeconds: 5,
       correctionState: 'applied',
-      note: 'Nuthatch working down the old oak, calling',
+      note: 'Calling from the old oak',
     },
   },
   {
@@ -37,8 +46,8 @@ const SAMPLE_PRESSES = [
     crop: { width: 1300, isMirrored: true },
     fields: { source: 'trap', durationMs: 23_000, note: 'Back on the same trunk, carrying food' },
   },
-  { time: [0, 6, 55], crop: { width: 780, hue: -25 } },
-  { time: [1, 17, 32], crop: { width: 880, hue: -45, isMirrored: true }, fields: { note: 'First for the patch!' } },
+  { time: [0, 6, 55], crop: { width: 780, hue: -12 } },
+  { time: [1, 17, 32], crop: { width: 880, hue: -30, isMirrored: true }, fields: { note: 'First for the patch!' } },
   { time: [1, 16, 7], frameCount: 5, crop: { width: 1200, hue: 12 }, fields: { source: 'trap' } },
   { time: [1, 15, 40], crop: { width: 820 } },
 ];

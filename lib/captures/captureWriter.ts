@@ -3,7 +3,14 @@ import type { StoredLocation } from '@/lib/location/requestLocation';
 import type { FilePath, FileSystem } from '@/lib/services/fileSystem';
 
 import type { Capture } from './capture';
-import { createCaptureKey, createGroupKey, type CaptureKey, type GroupKey, type MediaExtension } from './captureKey';
+import {
+  createCaptureKey,
+  createGroupKey,
+  getGroupKey,
+  type CaptureKey,
+  type GroupKey,
+  type MediaExtension,
+} from './captureKey';
 import { getMediaPath } from './capturePaths';
 import type { CaptureRepository } from './captureRepository';
 import { createDefaultCapture } from './createDefaultCapture';
@@ -45,9 +52,9 @@ function roundNullable(value: number | null): number | null {
 export function createCaptureWriter(dependencies: Dependencies, context: CaptureContext): CaptureWriter {
   const { repository, fileSystem, createUuid, pendingLocation, onFileAllocated } = dependencies;
   const { isBurst, pressedAtMs = Date.now(), ...cameraFields } = context;
-  const burstId = isBurst ? createUuid() : null;
-  let groupKey: GroupKey | null = null;
-  let fileCount = 0;
+  const burstId = createUuid();
+  let burstGroupKey: GroupKey | null = null;
+  let frameCount = 0;
   let savedKeys: CaptureKey[] = [];
   let location: StoredLocation | null = null;
 
@@ -57,12 +64,19 @@ export function createCaptureWriter(dependencies: Dependencies, context: Capture
       location = fix;
       if (fix !== null) await repository.updateCaptures(savedKeys, fix);
     })
-    .catch((error) => console.warn(`Storing the location of ${groupKey} failed`, error));
+    .catch((error) => console.warn(`Storing the location of ${savedKeys} failed`, error));
+
+  function createKey(extension: MediaExtension, capturedAtMs: number): CaptureKey {
+    const groupKey = createGroupKey(capturedAtMs, createUuid(), context.trapSessionId);
+    // A burst holds only photos. The clip that they are extracted from is a capture of its own if it is kept.
+    if (!isBurst || extension !== 'jpg') return createCaptureKey(groupKey, 1, extension);
+    burstGroupKey ??= groupKey;
+    frameCount += 1;
+    return createCaptureKey(burstGroupKey, frameCount, extension);
+  }
 
   function allocateFile(extension: MediaExtension, capturedAtMs: number): MediaFile {
-    if (groupKey === null || !isBurst) groupKey = createGroupKey(capturedAtMs, createUuid(), context.trapSessionId);
-    fileCount += 1;
-    const key = createCaptureKey(groupKey, fileCount, extension);
+    const key = createKey(extension, capturedAtMs);
     onFileAllocated(key);
     return { path: getMediaPath(key), key, capturedAtMs };
   }
@@ -77,9 +91,9 @@ export function createCaptureWriter(dependencies: Dependencies, context: Capture
       durationMs: roundNullable(details.durationMs),
       createdAt: formatLocalTimestamp(capturedAtMs),
       pressOffsetMs: context.source === 'trap' ? null : Math.round(capturedAtMs - pressedAtMs),
-      burstId,
+      burstId: getGroupKey(key) === burstGroupKey ? burstId : null,
     };
-    const siblingKeys = isBurst ? savedKeys : [];
+    const siblingKeys = savedKeys.filter((savedKey) => getGroupKey(savedKey) === getGroupKey(key));
     savedKeys = [...savedKeys, key];
     return repository.insertCapture(key, capture, siblingKeys);
   }

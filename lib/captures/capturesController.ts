@@ -22,6 +22,8 @@ export type CapturesController = RepositoryMethods & {
   beginCapture: (context: CaptureContext) => CaptureWriter;
   readGroup: (groupKey: GroupKey) => Promise<CaptureEntry[]>;
   saveNote: (groupKey: GroupKey, note: string) => Promise<void>;
+  /** The text of the last `saveNote` call if it failed, kept in memory for another attempt. */
+  getUnsavedNote: (groupKey: GroupKey) => string | null;
   removeLocation: (groupKey: GroupKey) => Promise<void>;
   /** Queues a capture again after its photo library save was denied or failed. */
   saveToLibrary: (key: CaptureKey) => Promise<void>;
@@ -34,6 +36,7 @@ export function createCapturesController(dependencies: Dependencies): CapturesCo
   const repository = createCaptureRepository(dependencies);
   const queue = createProcessingQueue(dependencies, repository);
   const allocatedKeys = new Set<CaptureKey>();
+  const unsavedNotes = new Map<GroupKey, string>();
 
   repository.addChangeListener(({ type, keys }) => {
     if (type === 'inserted') keys.forEach(queue.enqueueCapture);
@@ -52,7 +55,20 @@ export function createCapturesController(dependencies: Dependencies): CapturesCo
   async function updateGroup(groupKey: GroupKey, changes: Partial<Capture>): Promise<void> {
     const keys = (await repository.loadIndex()).listKeysInGroup(groupKey);
     const updatedCount = await repository.updateCaptures(keys, changes);
-    if (updatedCount === 0) throw new Error(`groupKey ${groupKey} has no readable record`);
+    if (keys.length > 0 && updatedCount === 0) throw new Error(`groupKey ${groupKey} has no readable record`);
+  }
+
+  async function saveNote(groupKey: GroupKey, note: string): Promise<void> {
+    if (note.length > MAX_NOTE_LENGTH) {
+      throw new Error(`note length must be at most ${MAX_NOTE_LENGTH}, received ${note.length}`);
+    }
+    try {
+      await updateGroup(groupKey, { note });
+      unsavedNotes.delete(groupKey);
+    } catch (error) {
+      unsavedNotes.set(groupKey, note);
+      throw error;
+    }
   }
 
   return {
@@ -67,12 +83,8 @@ export function createCapturesController(dependencies: Dependencies): CapturesCo
       ),
     beginCapture,
     readGroup: (groupKey) => readGroup({ repository, fileSystem }, groupKey),
-    async saveNote(groupKey, note) {
-      if (note.length > MAX_NOTE_LENGTH) {
-        throw new Error(`note length must be at most ${MAX_NOTE_LENGTH}, received ${note.length}`);
-      }
-      await updateGroup(groupKey, { note });
-    },
+    saveNote,
+    getUnsavedNote: (groupKey) => unsavedNotes.get(groupKey) ?? null,
     removeLocation: (groupKey) => updateGroup(groupKey, NO_LOCATION),
     async saveToLibrary(key) {
       await keyValueStore.setItem(...createStorageEntry('captureProcessing', key));

@@ -45,6 +45,10 @@ export function createProcessingQueue(
   const runThumbnailTask = pLimit(1);
   const runLibraryTask = pLimit(1);
 
+  function removeMarker(key: CaptureKey): Promise<void> {
+    return keyValueStore.removeItem(getStorageKey('captureProcessing', key));
+  }
+
   async function writeThumbnail(key: CaptureKey): Promise<void> {
     const [capture] = await repository.readCaptures([key]);
     if (capture === null) return;
@@ -60,7 +64,8 @@ export function createProcessingQueue(
       await pTimeout(photoLibrary.addFile(getMediaPath(capture.mediaPath)), { milliseconds: LIBRARY_TIMEOUT_MS });
     } catch (error) {
       notifier.showError('Could not save to your photo library. The capture is safe in Eyering.', error);
-      return;
+      // Only the user retries, or a damaged file would repeat this message at every start.
+      return removeMarker(key);
     }
     await repository.updateCaptures([key], { savedToLibrary: true });
   }
@@ -74,6 +79,7 @@ export function createProcessingQueue(
     await addToLibrary(key);
   }
 
+  /** A rejection leaves the marker, so that the next start tries again. */
   async function processCapture(key: CaptureKey): Promise<void> {
     const tasks = [runThumbnailTask(writeThumbnail, key), runLibraryTask(correctAndAddToLibrary, key)];
     const failure = (await Promise.allSettled(tasks)).find((result) => result.status === 'rejected');
@@ -81,14 +87,14 @@ export function createProcessingQueue(
     const wasDeleted = (await keyValueStore.getItem(getStorageKey('capture', key))) === null;
     if (wasDeleted) await Promise.all(listDerivedPaths(key).map((path) => fileSystem.deleteFile(path)));
     else if (failure) throw failure.reason;
-    await keyValueStore.removeItem(getStorageKey('captureProcessing', key));
+    await removeMarker(key);
   }
 
   function enqueueCapture(key: CaptureKey): void {
     if (store.getState().processingKeys.includes(key)) return;
     store.setState((state) => ({ processingKeys: [...state.processingKeys, key] }));
     processCapture(key)
-      .catch((error) => console.warn(`Processing ${key} failed; it resumes at the next start`, error))
+      .catch((error) => console.warn(`Processing ${key} failed`, error))
       .finally(() =>
         store.setState((state) => ({ processingKeys: state.processingKeys.filter((other) => other !== key) })),
       );

@@ -3,7 +3,13 @@ import { act, screen } from '@testing-library/react-native';
 import { createScriptedImageProcessor } from '@/test/fakes/scriptedImageProcessor';
 import { createPendingPromise } from '@/test/support/createCapturesFixture';
 import { renderApp } from '@/test/support/renderApp';
-import { getStoredCaptures, pressAndWait, renderCaptureDetail } from '@/test/support/renderCaptures';
+import {
+  getStoredCaptures,
+  pressAndWait,
+  renderCaptureDetail,
+  renderCaptures,
+  waitForQueries,
+} from '@/test/support/renderCaptures';
 
 const CLIP = { extension: 'mp4', details: { durationMs: 23_000 } };
 
@@ -126,6 +132,23 @@ describe('a clip', () => {
 
     expect(player.play).toHaveBeenCalledTimes(1);
     expect(screen.getByRole('button', { name: 'Play clip' })).toBeVisible();
+  });
+
+  it('pauses an armed Trap only while it plays', async () => {
+    await renderCaptures([CLIP]);
+    await pressAndWait('tab', 'Camera');
+    await pressAndWait('radio', 'Trap');
+    await pressAndWait('button', 'Place zone with buttons');
+    await pressAndWait('button', 'Arm');
+    await pressAndWait('tab', 'Captures');
+    await pressAndWait('button', /, Clip$/);
+
+    await pressAndWait('button', 'Play clip');
+    expect(screen.getByRole('button', { name: /^Paused/ })).toBeVisible();
+    act(() => screen.getByLabelText('Clip player').props.player.emit('playToEnd'));
+    await waitForQueries();
+
+    expect(screen.getByRole('button', { name: /^Watching/ })).toBeVisible();
   });
 
   it('says when it cannot be played', async () => {

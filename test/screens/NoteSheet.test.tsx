@@ -32,13 +32,16 @@ it('says when the note reaches 2,000 characters', async () => {
   expect(screen.getByText('Limit reached: 2,000 of 2,000 characters')).toBeVisible();
 });
 
-it('keeps the text after a failed save, and saves it at the next attempt', async () => {
+it('keeps the text of a failed save after the screen closes, and saves it at the next attempt', async () => {
   const services = await renderCaptureDetail({});
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-  jest.spyOn(services.keyValueStore, 'multiSet').mockRejectedValueOnce(new Error('I/O error'));
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const writeSpy = jest.spyOn(services.keyValueStore, 'multiSet').mockRejectedValue(new Error('I/O error'));
   await typeNote('Stonechat');
   await pressAndWait('button', 'Save note');
+  await pressAndWait('button', 'Back');
+  writeSpy.mockRestore();
 
+  await pressAndWait('button', /, Photo$/);
   await pressAndWait('button', 'Note, not saved: Stonechat');
   await pressAndWait('button', 'Save note');
 

@@ -56,7 +56,7 @@ export default function CaptureDetails({ view, onExpand }: CaptureDetailsProps):
               message="This capture’s note and details could not be read. They are left as they are, and you can still share or delete it."
             />
           )}
-          {isBurst && <KeepPhotoAction view={view} />}
+          {isBurst && entry.hasMediaFile && <KeepPhotoAction view={view} />}
           {entry.isRecordReadable && entry.hasMediaFile && <LibraryStatus entry={entry} />}
         </View>
       </ScrollView>

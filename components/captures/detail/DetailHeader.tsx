@@ -42,10 +42,10 @@ export default function DetailHeader({ view }: DetailHeaderProps): ReactNode {
     <View style={tw`min-h-14 flex-row items-center px-3 pb-1`}>
       <IconButton label="Back" icon="chevron-back" onPress={navigation.goBack} />
       <View style={tw`flex-1 pl-2.5 pr-1`}>
-        <AppText role="heading" numberOfLines={1} maxFontSizeMultiplier={1.15} style={tw`font-bold tabular-nums`}>
+        <AppText role="heading" maxFontSizeMultiplier={1.3} style={tw`font-bold tabular-nums`}>
           {formatDayAndTime(createdAt, today)}
         </AppText>
-        <AppText tone="secondary" maxFontSizeMultiplier={1.15} style={tw`text-xs`}>
+        <AppText tone="secondary" maxFontSizeMultiplier={1.3} style={tw`text-xs`}>
           {describeCapture(entry.capture, entries.indexOf(entry), entries.length)}
         </AppText>
       </View>

@@ -8,6 +8,8 @@ import tw from '@/components/ui/tw';
 import { MAX_NOTE_LENGTH } from '@/lib/captures/capture';
 import { formatCount } from '@/lib/format/quantities';
 
+const FIELD_OUTLINE = { outlineStyle: 'solid', outlineWidth: 1, outlineColor: tw.color('emerald-700') } as const;
+
 type NoteSheetProps = {
   title: string;
   isOpen: boolean;
@@ -37,7 +39,7 @@ export default function NoteSheet({ title, isOpen, note, onChange, onClose }: No
         placeholderTextColor={tw.color('gray-500')}
         cursorColor={tw.color('emerald-700')}
         textAlignVertical="top"
-        style={tw`h-40 rounded-2xl bg-white px-4 py-3 font-normal text-base text-gray-900`}
+        style={[tw`h-40 rounded-2xl bg-white px-4 py-3 font-normal text-base text-gray-900`, FIELD_OUTLINE]}
       />
       <AppText
         tone="secondary"

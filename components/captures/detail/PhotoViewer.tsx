@@ -32,7 +32,9 @@ export default function PhotoViewer({ view, onClose }: PhotoViewerProps): ReactN
   return (
     <Screen appearance="dark">
       <ZoomablePhoto view={view} zoomRef={zoomRef} />
-      <View style={tw`min-h-14 flex-row items-center px-3 pb-1`}>
+      {/* Keeps the status bar legible over a zoomed photo. */}
+      <View style={[tw`absolute inset-x-0 top-0 bg-black/80`, { height: insets.top }]} />
+      <View style={tw`flex-row px-3 pt-2`}>
         <IconButton label="Close full screen" icon="close" onPress={onClose} />
         <View style={tw`flex-1`} />
         <IconButton label="Zoom out" icon="remove" onPress={() => multiplyScale(1 / ZOOM_STEP)} />

@@ -32,6 +32,19 @@ it('lists the frames of one press as one group with one burstId', async () => {
   expect([...new Set(records.map((capture) => capture.burstId))]).toEqual([expect.any(String)]);
 });
 
+it('keeps the source clip of a burst out of the burst', async () => {
+  const fixture = createCapturesFixture();
+  const writer = fixture.captures.beginCapture({ ...CAPTURE_CONTEXT, isBurst: true });
+
+  for (const file of [writer.allocateFile('mp4', PRESS_MS), writer.allocateFile('jpg', PRESS_MS + 100)]) {
+    await fixture.fileSystem.writeFile(file.path, PHOTO_BYTES);
+    await writer.saveRecord(file, PHOTO_DETAILS);
+  }
+
+  expect((await fixture.captures.loadIndex()).listGroupKeys({ limit: 10 })).toHaveLength(2);
+  expect(await readAllCaptures(fixture)).toMatchObject([{ burstId: null }, { burstId: expect.any(String) }]);
+});
+
 it('keeps two presses of the same millisecond apart', async () => {
   const fixture = createCapturesFixture();
 

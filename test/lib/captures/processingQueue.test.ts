@@ -87,6 +87,19 @@ it('skips a photo whose correction was interrupted twice', async () => {
   expect(await readAllCaptures(restarted)).toMatchObject([{ correctionState: 'skipped', savedToLibrary: true }]);
 });
 
+it('reports a file that cannot be processed once, not at every start', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const fixture = createFixture();
+  jest.spyOn(fixture.thumbnailGenerator, 'writeThumbnail').mockRejectedValue(new Error('decoding failed'));
+  fixture.photoLibrary.store.setState({ isFailing: true });
+
+  const { key } = await storeCapture(fixture, { extension: 'mp4' });
+  await waitForProcessing(fixture);
+
+  expect(fixture.notices).toHaveLength(1);
+  expect(await fixture.keyValueStore.getAllKeys()).toEqual([`capture:${key}`]);
+});
+
 describe('during a correction', () => {
   async function startCorrection() {
     const fixture = createFixture();
