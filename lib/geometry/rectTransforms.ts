@@ -28,6 +28,7 @@ export function computeCenterOffset(from: Rect, to: Rect): Point {
 }
 
 export function interpolateRects(from: Rect, to: Rect, fraction: number): Rect {
+  'worklet';
   return {
     x: from.x + (to.x - from.x) * fraction,
     y: from.y + (to.y - from.y) * fraction,

@@ -31,7 +31,7 @@ const WIDE_CROP_SCALE = 1.3;
 
 const BOX_WEIGHT_DECAY = 0.85;
 /** A wingbeat is faster than the detector, so the size never follows one detection completely. */
-const MAX_SIZE_GAIN = 0.65;
+const MAX_SIZE_GAIN = 0.8;
 const VERIFYING_CONFIDENCE = 0.6;
 const MIN_UNVERIFIED_CONFIDENCE = 0.19;
 const CONFIDENCE_SMOOTHING = 0.3;

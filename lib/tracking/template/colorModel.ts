@@ -1,6 +1,7 @@
 import type { Rect } from '@/lib/geometry/rect';
 import { inflateRect } from '@/lib/geometry/rectTransforms';
 
+import { createBoxSummer, type PositionScorer } from './boxSums';
 import { cropPatch, type FramePatch } from './framePatch';
 
 const BIN_COUNT = 512;
@@ -44,29 +45,20 @@ export function createColorModel(patch: FramePatch, box: Rect): ColorModel {
   return model;
 }
 
-/** Returns the mean probability that a pixel is the bird's, under a square of `boxSide` at each position in `window`. */
-export function scoreColors({ bird, surround }: ColorModel, window: FramePatch, boxSide: number): Float32Array {
+/** Scores each square of `side` in a patch by the mean probability, 0-1, that its colours are the bird's. */
+export function createColorScorer(
+  { bird, surround }: ColorModel,
+  { rgb, size }: FramePatch,
+  side: number,
+): PositionScorer {
   'worklet';
-  const { rgb, size: windowSize } = window;
-  const stride = windowSize.width + 1;
-  const integral = new Float32Array(stride * (windowSize.height + 1));
-  for (let row = 1, pixelIndex = 0; row <= windowSize.height; row++) {
-    let rowSum = 0;
-    for (let index = row * stride + 1; index < (row + 1) * stride; index++) {
-      const bin = computeBin(rgb, pixelIndex++);
-      rowSum += bird[bin] / (bird[bin] + SURROUND_WEIGHT * surround[bin] + SURROUND_PRIOR);
-      integral[index] = integral[index - stride] + rowSum;
-    }
+  const probabilities = new Uint8Array(size.width * size.height);
+  for (let index = 0; index < probabilities.length; index++) {
+    const bin = computeBin(rgb, index);
+    const birdCount = bird[bin];
+    if (birdCount === 0) continue;
+    probabilities[index] = (255 * birdCount) / (birdCount + SURROUND_WEIGHT * surround[bin] + SURROUND_PRIOR);
   }
-
-  const width = windowSize.width - boxSide + 1;
-  const height = windowSize.height - boxSide + 1;
-  const values = new Float32Array(width * height);
-  for (let position = 0; position < values.length; position++) {
-    const top = Math.floor(position / width) * stride + (position % width);
-    const bottom = top + boxSide * stride;
-    const sum = integral[bottom + boxSide] - integral[bottom] - integral[top + boxSide] + integral[top];
-    values[position] = sum / (boxSide * boxSide);
-  }
-  return values;
+  const sumProbabilities = createBoxSummer(probabilities, size.width, side);
+  return (x, y) => sumProbabilities(x, y) / (255 * side * side);
 }

@@ -1,12 +1,10 @@
-import type { Point, Size } from '@/lib/geometry/rect';
+import type { Size } from '@/lib/geometry/rect';
 import { clampValue } from '@/lib/geometry/scalar';
 
-/** Values stored row by row. */
-type Grid<Values> = Size & { values: Values };
-export type LumaPatch = Grid<Uint8Array>;
+import { createBoxSummer, type PositionScorer } from './boxSums';
 
-/** One score for each position of a template's top left corner in a window. */
-type ScoreMap = Grid<Float32Array>;
+/** `values` are stored row by row. */
+export type LumaPatch = Size & { values: Uint8Array };
 
 /** Added to each pixel's variance, so that a patch of plain sky correlates with nothing. */
 const NOISE_VARIANCE = 4;
@@ -30,57 +28,41 @@ export function removeSlope(luma: Float32Array, side: number): LumaPatch {
   return { width: side, height: side, values };
 }
 
-/** Returns the normalized cross-correlation, -1 to 1, of `template` at each position in `window`. */
-export function correlatePatches(window: LumaPatch, template: LumaPatch): ScoreMap {
+/** The tracker's innermost loop. It is unrolled for the interpreter, so `template.width` must be a multiple of 4. */
+function sumProducts(window: LumaPatch, startIndex: number, template: LumaPatch): number {
   'worklet';
-  const windowValues = window.values;
-  const { values: templateValues, width: templateWidth } = template;
-  const pixelCount = templateValues.length;
-  const templateMean = templateValues.reduce((sum, value) => sum + value, 0) / pixelCount;
-  const noiseEnergy = NOISE_VARIANCE * pixelCount;
-  const templateEnergy = templateValues.reduce((sum, value) => sum + (value - templateMean) ** 2, noiseEnergy);
-
-  const rowGap = window.width - templateWidth;
-  const width = rowGap + 1;
-  const height = window.height - template.height + 1;
-  const values = new Float32Array(width * height);
-  for (let position = 0; position < values.length; position++) {
-    let windowIndex = Math.floor(position / width) * window.width + (position % width);
-    let sum = 0;
-    let squareSum = 0;
-    let productSum = 0;
-    for (let index = 0; index < pixelCount; windowIndex += rowGap) {
-      for (const rowEnd = index + templateWidth; index < rowEnd; index++, windowIndex++) {
-        const value = windowValues[windowIndex];
-        sum += value;
-        squareSum += value * value;
-        productSum += value * templateValues[index];
-      }
+  const { values: windowValues } = window;
+  const { values, width } = template;
+  const rowGap = window.width - width;
+  let sum = 0;
+  for (let index = 0, windowIndex = startIndex; index < values.length; windowIndex += rowGap) {
+    for (const rowEnd = index + width; index < rowEnd; index += 4, windowIndex += 4) {
+      sum +=
+        values[index] * windowValues[windowIndex] +
+        values[index + 1] * windowValues[windowIndex + 1] +
+        values[index + 2] * windowValues[windowIndex + 2] +
+        values[index + 3] * windowValues[windowIndex + 3];
     }
-    const windowEnergy = squareSum - (sum * sum) / pixelCount + noiseEnergy;
-    values[position] = (productSum - sum * templateMean) / Math.sqrt(windowEnergy * templateEnergy);
   }
-  return { width, height, values };
+  return sum;
 }
 
-/** Returns the offset, -0.5 to 0.5, of the vertex of the parabola through a maximum and its two neighbours. */
-function interpolatePeak(before: number, peak: number, after: number): number {
+/** Scores each position in `window` by its normalized cross-correlation, -1 to 1, with a square `template`. */
+export function createCorrelationScorer(window: LumaPatch, template: LumaPatch): PositionScorer {
   'worklet';
-  const curvature = 2 * peak - before - after;
-  return curvature > 0 ? (after - before) / (2 * curvature) : 0;
-}
+  const pixelCount = template.values.length;
+  const noiseEnergy = NOISE_VARIANCE * pixelCount;
+  const templateSum = template.values.reduce((sum, value) => sum + value, 0);
+  const templateSquareSum = template.values.reduce((sum, value) => sum + value * value, 0);
+  const templateEnergy = templateSquareSum - (templateSum * templateSum) / pixelCount + noiseEnergy;
+  const squares = new Uint16Array(window.values).map((value) => value * value);
+  const sumValues = createBoxSummer(window.values, window.width, template.width);
+  const sumSquares = createBoxSummer(squares, window.width, template.width);
 
-/** Returns the highest score and its position, to a fraction of a cell. */
-export function findPeak({ width, height, values }: ScoreMap): { position: Point; score: number } {
-  'worklet';
-  let peak = 0;
-  for (let index = 1; index < values.length; index++) {
-    if (values[index] > values[peak]) peak = index;
-  }
-  const score = values[peak];
-  let x = peak % width;
-  let y = Math.floor(peak / width);
-  if (x > 0 && x < width - 1) x += interpolatePeak(values[peak - 1], score, values[peak + 1]);
-  if (y > 0 && y < height - 1) y += interpolatePeak(values[peak - width], score, values[peak + width]);
-  return { position: { x, y }, score };
+  return (x, y) => {
+    const sum = sumValues(x, y);
+    const energy = sumSquares(x, y) - (sum * sum) / pixelCount + noiseEnergy;
+    const covariance = sumProducts(window, y * window.width + x, template) - (sum * templateSum) / pixelCount;
+    return covariance / Math.sqrt(energy * templateEnergy);
+  };
 }

@@ -3,8 +3,9 @@ import { constrainRect } from '@/lib/geometry/rectTransforms';
 import { clampValue } from '@/lib/geometry/scalar';
 import type { CameraFrame } from '@/lib/services/cameraFrame';
 
-import { scoreColors } from './colorModel';
-import { correlatePatches, findPeak, removeSlope } from './correlation';
+import { createColorScorer } from './colorModel';
+import { createCorrelationScorer, removeSlope } from './correlation';
+import { findLocalPeak, scanPositions } from './findPeak';
 import { convertToLuma, samplePatch, type FramePatch } from './framePatch';
 import { COARSE_SIDE, FINE_SIDE, learnFromFrame, type Appearance, type Template } from './template';
 
@@ -13,19 +14,19 @@ const FINE_MARGIN_CELLS = { x: 2, y: 2 };
 const MAX_ASPECT_RATIO = 4;
 
 /** Correlation locates a bird that keeps its shape; colour locates one that turns or flaps. */
-const COLOR_WEIGHT = 1.5;
+const COLOR_WEIGHT = 1.1;
 /** Subtracted at COARSE_MARGIN_CELLS from the expected position, so that a similar neighbour does not win. */
 const DISTANCE_PENALTY = 0.3;
 /** Below this, the bird has changed shape since its detection, and the coarse position is the better one. */
-const MIN_FINE_CORRELATION = 0.6;
+const MIN_FINE_CORRELATION = 0.75;
 /** Below this, the best match is unrelated to the bird. */
 const MIN_MATCH_CORRELATION = 0.2;
 
 /** `correlation` compares `box` with the bird at its latest detection. */
 export type TemplateMatch = { box: Rect; correlation: number };
 
-/** `boxPosition` is the cell at the top left of the box that the window surrounds. */
-type SearchWindow = { region: Rect; size: Size; boxPosition: Point };
+/** A position is the cell at a box's top left: `boxPosition` for the surrounded box, `lastPosition` at the far corner. */
+type SearchWindow = { region: Rect; size: Size; boxPosition: Point; lastPosition: Point };
 
 /** Extends `box`, which is `boxSide` cells a side, by up to `marginCells` without leaving the frame. */
 function createSearchWindow(box: Rect, boxSide: number, marginCells: Point): SearchWindow {
@@ -43,7 +44,12 @@ function createSearchWindow(box: Rect, boxSide: number, marginCells: Point): Sea
     width: size.width * cellWidth,
     height: size.height * cellHeight,
   };
-  return { region: constrainRect(region, FULL_FRAME), size, boxPosition: { x: left, y: top } };
+  return {
+    region: constrainRect(region, FULL_FRAME),
+    size,
+    boxPosition: { x: left, y: top },
+    lastPosition: { x: left + right, y: top + bottom },
+  };
 }
 
 function moveBox(box: Rect, { region, size }: SearchWindow, position: Point): Rect {
@@ -63,25 +69,31 @@ function findCoarseMatch(frame: CameraFrame, appearance: Appearance, box: Rect):
     y: Math.round(COARSE_MARGIN_CELLS * elongation),
   };
   const searchWindow = createSearchWindow(box, COARSE_SIDE, marginCells);
-  const { region, size, boxPosition } = searchWindow;
+  const { region, size, boxPosition, lastPosition } = searchWindow;
 
   const patch = samplePatch(frame, region, size);
-  const colorScores = scoreColors(appearance, patch, COARSE_SIDE);
-  const scores = correlatePatches(convertToLuma(patch), removeSlope(appearance.luma, COARSE_SIDE));
-  const { width, values } = scores;
-  for (let index = 0; index < values.length; index++) {
-    const x = ((index % width) - boxPosition.x) * elongation;
-    const y = (Math.floor(index / width) - boxPosition.y) / elongation;
-    values[index] += COLOR_WEIGHT * colorScores[index] - (DISTANCE_PENALTY * Math.hypot(x, y)) / COARSE_MARGIN_CELLS;
-  }
-  return { box: moveBox(box, searchWindow, findPeak(scores).position), patch };
+  const scoreColor = createColorScorer(appearance, patch, COARSE_SIDE);
+  const scoreCorrelation = createCorrelationScorer(convertToLuma(patch), removeSlope(appearance.luma, COARSE_SIDE));
+  const computeScore = (x: number, y: number): number => {
+    const distanceCells = Math.hypot((x - boxPosition.x) * elongation, (y - boxPosition.y) / elongation);
+    const penalty = (DISTANCE_PENALTY * distanceCells) / COARSE_MARGIN_CELLS;
+    return scoreCorrelation(x, y) + COLOR_WEIGHT * scoreColor(x, y) - penalty;
+  };
+  const { position } = findLocalPeak(
+    computeScore,
+    lastPosition,
+    scanPositions(computeScore, lastPosition, boxPosition),
+  );
+  return { box: moveBox(box, searchWindow, position), patch };
 }
 
 function findFineMatch(frame: CameraFrame, template: Template, box: Rect): TemplateMatch {
   'worklet';
   const searchWindow = createSearchWindow(box, FINE_SIDE, FINE_MARGIN_CELLS);
-  const values = frame.sampleRegion(searchWindow.region, searchWindow.size, 'luma', 0);
-  const { position, score } = findPeak(correlatePatches({ ...searchWindow.size, values }, template.fine));
+  const { region, size, boxPosition, lastPosition } = searchWindow;
+  const values = frame.sampleRegion(region, size, 'luma', 0);
+  const scoreCorrelation = createCorrelationScorer({ ...size, values }, template.fine);
+  const { position, score } = findLocalPeak(scoreCorrelation, lastPosition, boxPosition);
   return { box: score >= MIN_FINE_CORRELATION ? moveBox(box, searchWindow, position) : box, correlation: score };
 }
 

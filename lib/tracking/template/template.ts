@@ -14,7 +14,7 @@ const COARSE_KEYFRAME_SIZE = { width: 28, height: 28 };
 const FINE_KEYFRAME_SIZE = { width: 64, height: 64 };
 
 const FRAME_LEARNING_RATE = 0.15;
-const DETECTION_LEARNING_RATE = 0.4;
+const DETECTION_LEARNING_RATE = 0.6;
 
 /** Small copies of a detector input. A detection arrives after its frame is gone, so its template is cut from these. */
 export type Keyframe = { coarse: FramePatch; fine: FramePatch };
