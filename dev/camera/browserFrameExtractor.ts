@@ -3,11 +3,7 @@ import { BufferSource, CanvasSink, Input, MP4 } from 'mediabunny';
 import type { FileSystem } from '@/lib/services/fileSystem';
 import type { VideoFrameExtractor } from '@/lib/services/videoFrameExtractor';
 
-/** Synchronous, because `toBlob` runs in idle time, and the simulated camera can leave none for seconds. */
-function encodeJpeg(canvas: HTMLCanvasElement): Uint8Array {
-  const [, base64] = canvas.toDataURL('image/jpeg', 0.95).split(',');
-  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
-}
+import { encodeJpeg } from './canvas';
 
 export function createBrowserFrameExtractor(fileSystem: FileSystem): VideoFrameExtractor {
   return {

@@ -1,7 +1,7 @@
-import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 
+import { renderJpegBytes } from '@/device/imaging/manipulatorOutput';
 import type { FileSystem } from '@/lib/services/fileSystem';
 import type { VideoFrameExtractor } from '@/lib/services/videoFrameExtractor';
 
@@ -16,16 +16,6 @@ function loadVideo(player: VideoPlayer, uri: string): Promise<void> {
     });
     player.replaceAsync(uri).catch(reject);
   });
-}
-
-async function encodeJpeg(frame: VideoThumbnail): Promise<Uint8Array> {
-  const context = ImageManipulator.manipulate(frame);
-  const image = await context.renderAsync().finally(() => context.release());
-  const { uri } = await image
-    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
-    .finally(() => image.release());
-  const file = new File(uri);
-  return file.bytes().finally(() => file.delete());
 }
 
 export function createDeviceVideoFrameExtractor(fileSystem: FileSystem): VideoFrameExtractor {
@@ -43,7 +33,7 @@ export function createDeviceVideoFrameExtractor(fileSystem: FileSystem): VideoFr
         async readFrameJpeg(timeS) {
           // One frame at a time: a decoded 4K frame is 33 MB.
           const [frame] = await player.generateThumbnailsAsync([timeS]);
-          return encodeJpeg(frame).finally(() => frame.release());
+          return renderJpegBytes(ImageManipulator.manipulate(frame), JPEG_QUALITY).finally(() => frame.release());
         },
         closeVideo: () => player.release(),
       };
