@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import AppText from '@/components/ui/AppText';
@@ -13,12 +14,20 @@ import type { EyepieceState } from '@/lib/eyepiece/eyepieceController';
 import type { Size } from '@/lib/geometry/rect';
 import { coversFrame } from '@/lib/geometry/visibleCircle';
 
-function getInstructions({ circle, hasCircle }: EyepieceState, frameSize: Size): string {
-  if (!hasCircle)
-    return 'No circle yet, so the whole picture is measured. Put the phone on the scope, or drag the ring.';
-  if (coversFrame(circle, frameSize))
-    return 'The ring is larger than the picture at this zoom, so the whole picture is measured.';
-  return 'Drag and pinch the ring onto the bright circle. Exposure and colour are measured inside it.';
+/** On a shorter screen, a second sentence would make the panel cover the ring. */
+const MIN_HEIGHT_FOR_DETAIL = 740;
+
+function getInstructions({ circle, hasCircle }: EyepieceState, frameSize: Size): { summary: string; detail: string } {
+  if (!hasCircle) {
+    return { summary: 'Mount the phone, or drag the ring.', detail: 'Until then, the whole picture is measured.' };
+  }
+  if (coversFrame(circle, frameSize)) {
+    return { summary: 'The ring is out of view at this zoom.', detail: 'The whole picture is measured.' };
+  }
+  return {
+    summary: 'Drag and pinch the ring onto the bright circle.',
+    detail: 'Exposure and colour are measured inside it.',
+  };
 }
 
 type EyepiecePanelProps = { onDone: () => void };
@@ -28,6 +37,8 @@ export default function EyepiecePanel({ onDone }: EyepiecePanelProps): ReactNode
   const eyepieceState = useStore(eyepiece.store);
   const frameSize = useCameraState((state) => getFrameCrop(state).frameSize);
   const isCameraRunning = useCameraState((state) => state.status === 'running');
+  const { height } = useSafeAreaFrame();
+  const { summary, detail } = getInstructions(eyepieceState, frameSize);
 
   return (
     <Panel>
@@ -35,7 +46,7 @@ export default function EyepiecePanel({ onDone }: EyepiecePanelProps): ReactNode
         Match the eyepiece
       </AppText>
       <AppText tone="secondary" style={tw`mt-2 text-sm`}>
-        {getInstructions(eyepieceState, frameSize)}
+        {height < MIN_HEIGHT_FOR_DETAIL ? summary : `${summary} ${detail}`}
       </AppText>
       <View style={tw`mt-4 flex-row gap-2.5`}>
         <Button
@@ -45,9 +56,9 @@ export default function EyepiecePanel({ onDone }: EyepiecePanelProps): ReactNode
           isBusy={eyepieceState.isFinding}
           isDisabled={!isCameraRunning}
           onPress={eyepiece.findCircle}
-          style={tw`flex-1`}
+          style={tw`min-w-32 grow`}
         />
-        <Button label="Done" onPress={onDone} style={tw`flex-1`} />
+        <Button label="Done" onPress={onDone} style={tw`min-w-32 grow`} />
       </View>
     </Panel>
   );

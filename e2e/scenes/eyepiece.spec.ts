@@ -29,6 +29,6 @@ test('peaking, low light and the eyepiece circle', async ({ page }) => {
 
   await setSimulatorState(page, 'scene', { hasVignette: false });
   await getButton(page, 'Find circle').click();
-  await expect(page.getByText(/^No circle yet/)).toBeVisible();
+  await expect(page.getByText(/^Mount the phone/)).toBeVisible();
   await saveScreenshots(page, 'eyepiece-no-vignette');
 });

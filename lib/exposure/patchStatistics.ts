@@ -5,10 +5,13 @@ const EV_BY_LEVEL = LINEAR_BY_LEVEL.map(Math.log2);
 
 /** Smaller bright areas, such as glints on water, are allowed to clip. */
 const HIGHLIGHT_AREA_RATIO = 0.005;
+const SHADOW_AREA_RATIO = 0.25;
 
-/** Outside these levels, noise or clipping distorts a pixel's colour. */
+const CLIPPED_LEVEL = 251;
+export const CLIPPED_BRIGHTNESS = LINEAR_BY_LEVEL[CLIPPED_LEVEL];
+
+/** Below this level, noise distorts a pixel's colour. */
 const MIN_COLOR_LEVEL = 32;
-const MAX_COLOR_LEVEL = 248;
 
 /** The colours that grey takes between low sun and shade. Foliage and blue sky lie outside them. */
 const MAX_COLOR_CAST: ColorShift = { blueEv: 0.9, greenEv: 0.2 };
@@ -19,11 +22,30 @@ export type ColorShift = { blueEv: number; greenEv: number };
 /** Pixel indices; `end` is exclusive. */
 export type PixelSpan = { start: number; end: number };
 
-/** In linear light, where 1 is the clipping point. `highlight` is that of the brightest colour channel. */
-export type Brightness = { mean: number; highlight: number };
+/** In linear light, where 1 is the clipping point. `shadow` and `highlight` use each pixel's brightest colour channel. */
+export type Brightness = { mean: number; shadow: number; highlight: number; clippedRatio: number };
 
 /** The mean cast of the pixels that could be grey, and their share of the well-exposed pixels. */
 export type Neutrals = { cast: ColorShift; areaRatio: number };
+
+function averageDarkestPixels(histogram: Uint16Array, pixelCount: number): number {
+  'worklet';
+  let sum = 0;
+  let remainingCount = pixelCount;
+  for (let level = 0; remainingCount > 0; level++) {
+    sum += Math.min(histogram[level], remainingCount) * LINEAR_BY_LEVEL[level];
+    remainingCount -= histogram[level];
+  }
+  return sum / pixelCount;
+}
+
+/** Returns the brightness that `pixelCount` pixels reach. */
+function findHighlight(histogram: Uint16Array, pixelCount: number): number {
+  'worklet';
+  let level = 255;
+  for (let count = histogram[level]; count < pixelCount; count += histogram[level]) level -= 1;
+  return LINEAR_BY_LEVEL[level];
+}
 
 export function measureBrightness(rgb: Uint8Array, spans: PixelSpan[]): Brightness {
   'worklet';
@@ -40,14 +62,12 @@ export function measureBrightness(rgb: Uint8Array, spans: PixelSpan[]): Brightne
     }
     pixelCount += end - start;
   }
-
-  let highlightLevel = 255;
-  let brighterCount = histogram[highlightLevel];
-  while (brighterCount < pixelCount * HIGHLIGHT_AREA_RATIO) {
-    highlightLevel -= 1;
-    brighterCount += histogram[highlightLevel];
-  }
-  return { mean: luminanceSum / pixelCount, highlight: LINEAR_BY_LEVEL[highlightLevel] };
+  return {
+    mean: luminanceSum / pixelCount,
+    shadow: averageDarkestPixels(histogram, pixelCount * SHADOW_AREA_RATIO),
+    highlight: findHighlight(histogram, pixelCount * HIGHLIGHT_AREA_RATIO),
+    clippedRatio: histogram.subarray(CLIPPED_LEVEL).reduce((sum, count) => sum + count, 0) / pixelCount,
+  };
 }
 
 /**
@@ -65,7 +85,7 @@ export function measureNeutrals(rgb: Uint8Array, spans: PixelSpan[], correction:
       const red = rgb[offset];
       const green = rgb[offset + 1];
       const blue = rgb[offset + 2];
-      if (green < MIN_COLOR_LEVEL || Math.max(red, green, blue) > MAX_COLOR_LEVEL) continue;
+      if (green < MIN_COLOR_LEVEL || Math.max(red, green, blue) >= CLIPPED_LEVEL) continue;
       exposedCount += 1;
 
       const blueEv = EV_BY_LEVEL[blue] - EV_BY_LEVEL[red];

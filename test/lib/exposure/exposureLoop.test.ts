@@ -12,6 +12,10 @@ const WHITE_BIRD_ON_DARK_WATER = createEyepieceScene({
   inside: (x, y) => (isInsideCircle({ cx: 0.5, cy: 0.5, r: 0.07 }, x, y) ? [0.9, 0.9, 0.9] : [0.05, 0.05, 0.05]),
 });
 
+const DARK_HEDGE_UNDER_SKY = createEyepieceScene({
+  inside: (_, y) => (y < 0.46 ? [0.54, 0.54, 0.54] : [0.02, 0.02, 0.02]),
+});
+
 function computeWorstErrorEv(frames) {
   return Math.max(...frames.map((frame) => Math.abs(frame.errorEv)));
 }
@@ -123,6 +127,27 @@ it.each([-1, 1])('applies %d EV of compensation on top of highlight protection',
   exposure.setCompensation(compensationEv);
 
   expect(Math.abs(sensor.runFrames(60).at(-1).errorEv - protectedEv - compensationEv)).toBeLessThan(1 / 3);
+});
+
+it.each([0, -1, 1])(
+  'holds +2 EV of compensation with a clipped sky when the light changes by %d EV',
+  async (lightEv) => {
+    const { sensor, exposure } = await createOpticsFixture({ scene: DARK_HEDGE_UNDER_SKY });
+    exposure.setCompensation(2);
+    sensor.runFrames(60);
+
+    sensor.lightEv = lightEv;
+
+    expect(Math.abs(sensor.runFrames(60).at(-1).errorEv - 2)).toBeLessThan(0.2);
+  },
+);
+
+it('holds one exposure on a plain sky at +2 EV of compensation', async () => {
+  const { sensor, exposure } = await createOpticsFixture({ scene: createEyepieceScene({ inside: () => GREY }) });
+  exposure.setCompensation(2);
+  sensor.runFrames(60);
+
+  expect(countDistinctExposures(sensor.runFrames(60))).toBe(1);
 });
 
 it('gives the same exposure and white balance whatever is outside the circle', async () => {
