@@ -1,3 +1,4 @@
+import { createCanvasContext, encodeJpeg } from '@/dev/camera/canvas';
 import type { FileSystem } from '@/lib/services/fileSystem';
 import { THUMBNAIL_JPEG_QUALITY, THUMBNAIL_WIDTH, type ThumbnailGenerator } from '@/lib/services/thumbnailGenerator';
 
@@ -22,13 +23,12 @@ export function createBrowserThumbnailGenerator(fileSystem: FileSystem): Thumbna
     async writeThumbnail({ kind, sourcePath, targetPath }) {
       const uri = fileSystem.getUri(sourcePath);
       const image = await (kind === 'photo' ? decodePhoto(uri) : decodeFirstFrame(uri));
-      const canvas = new OffscreenCanvas(THUMBNAIL_WIDTH, Math.round((THUMBNAIL_WIDTH * image.height) / image.width));
-      const context = canvas.getContext('2d')!;
+      const height = Math.round((THUMBNAIL_WIDTH * image.height) / image.width);
+      const context = createCanvasContext({ width: THUMBNAIL_WIDTH, height });
       context.imageSmoothingQuality = 'high';
-      context.drawImage(image, 0, 0, canvas.width, canvas.height);
+      context.drawImage(image, 0, 0, THUMBNAIL_WIDTH, height);
       image.close();
-      const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: THUMBNAIL_JPEG_QUALITY });
-      await fileSystem.writeFile(targetPath, new Uint8Array(await jpeg.arrayBuffer()));
+      await fileSystem.writeFile(targetPath, encodeJpeg(context.canvas, THUMBNAIL_JPEG_QUALITY));
     },
   };
 }
