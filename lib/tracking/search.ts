@@ -4,7 +4,7 @@ import { createCandidate, updateCandidate, type Candidate } from './candidate';
 import { createCropAround, createCropAt, createInspectionCrop, INSPECTION_CROP_COUNT } from './crop';
 import type { InferencePlan, InferenceResult } from './inferencePlan';
 import { getSweepCrop, SWEEP_CROP_COUNT } from './sweepPattern';
-import type { View } from './view';
+import { computeOverlap, type View } from './view';
 
 /** The crops around a tap, as fractions of the view. */
 const SELECTION_CROP_SCALES = [0.4, 0.22, 0.7, 0.12, 1];
@@ -21,8 +21,8 @@ const LATE_SWEEP_EVIDENCE = -0.35;
 const IDLE_INTERVAL_MS = 260;
 const STILL_ZONE_INTERVAL_MS = 1000;
 /** A leaky bucket: the search may run at the full rate in bursts, and averages one inference in this interval. */
-const SUSTAINED_INTERVAL_MS = 200;
-const BURST_ALLOWANCE_MS = 4500;
+const SUSTAINED_INTERVAL_MS = 170;
+const BURST_ALLOWANCE_MS = 3600;
 /** Motion may overdraw the bucket by this much, so that an arrival does not wait for a sweep that emptied it. */
 const MOTION_ALLOWANCE_MS = 1500;
 
@@ -86,8 +86,8 @@ export function planSearchInference(search: Search, view: View, lastInferenceAtM
     const region = createCropAt(selection.point, SELECTION_CROP_SCALES[selection.attemptCount], view);
     return { purpose: 'selection', region, dueAtMs: earliestAtMs };
   }
-  if (isStillZone)
-    return { purpose: 'sweep', region: createCropAround(zone.region, ZONE_CROP_SHAPE, view), dueAtMs: earliestAtMs };
+  const sweepBounds = zone === null ? view.bounds : createCropAround(zone.region, ZONE_CROP_SHAPE, view);
+  if (isStillZone) return { purpose: 'sweep', region: sweepBounds, dueAtMs: earliestAtMs };
 
   const isFastSweep = search.sweepIndex < search.fastSweepEndIndex;
   const sweepDueAtMs = Math.max(budgetAtMs, lastInferenceAtMs + (isFastSweep ? 0 : IDLE_INTERVAL_MS));
@@ -97,8 +97,7 @@ export function planSearchInference(search: Search, view: View, lastInferenceAtM
     const region = createInspectionCrop(motion.bounds, motion.attemptCount, view);
     return { purpose: 'motion', region, dueAtMs };
   }
-  const bounds = zone === null ? view.bounds : createCropAround(zone.region, ZONE_CROP_SHAPE, view);
-  return { purpose: 'sweep', region: getSweepCrop(search.sweepIndex, { ...view, bounds }), dueAtMs };
+  return { purpose: 'sweep', region: getSweepCrop(search.sweepIndex, { ...view, bounds: sweepBounds }), dueAtMs };
 }
 
 function countAttempt(search: Search, { purpose }: InferenceResult): Search {
@@ -114,13 +113,17 @@ function countAttempt(search: Search, { purpose }: InferenceResult): Search {
   return search;
 }
 
+function getPriorEvidence({ sweepIndex, motion }: Search, { purpose, region }: InferenceResult): number {
+  const showsMotion = motion !== null && computeOverlap(motion.bounds, region) >= SAME_MOTION_OVERLAP;
+  return purpose === 'sweep' && sweepIndex > EARLY_SWEEP_CROP_COUNT && !showsMotion ? LATE_SWEEP_EVIDENCE : 0;
+}
+
 export function applySearchResult(previous: Search, result: InferenceResult): Search {
   const search = countAttempt(previous, result);
-  const isLateSweep = result.purpose === 'sweep' && search.sweepIndex > EARLY_SWEEP_CROP_COUNT;
   const tapPoint = search.selection?.point;
   const candidate =
     search.candidate === null
-      ? createCandidate(result.detections, tapPoint, isLateSweep ? LATE_SWEEP_EVIDENCE : 0)
+      ? createCandidate(result.detections, tapPoint, getPriorEvidence(search, result))
       : updateCandidate(search.candidate, result.detections, tapPoint);
   const hasSelectionFailed = candidate === null && search.selection?.attemptCount === SELECTION_CROP_SCALES.length;
   return {

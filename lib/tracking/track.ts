@@ -1,13 +1,11 @@
-import { createCenteredRect, getRectCenter, type Rect } from '@/lib/geometry/rect';
-import { computeCenterOffset, inflateRect, interpolateRects, translateRect } from '@/lib/geometry/rectTransforms';
-import { clampValue } from '@/lib/geometry/scalar';
-import type { Detection } from '@/lib/services/detector';
+import type { Rect } from '@/lib/geometry/rect';
+import { inflateRect } from '@/lib/geometry/rectTransforms';
 
 import { isSameTarget, type TemplateTarget, type TrackingAnalysis } from './analyzeTracking';
-import { associateDetection } from './associateDetection';
 import { createInspectionCrop } from './crop';
-import type { InferencePlan, InferenceResult } from './inferencePlan';
-import { computeOverlap, type View } from './view';
+import type { InferencePlan } from './inferencePlan';
+import { isOnNeighbor, moveNeighbors } from './neighbors';
+import type { View } from './view';
 
 /** At this correlation the box is probably on the bird, but a branch or a trunk in the box can score as much. */
 const MATCHED_CORRELATION = 0.65;
@@ -29,14 +27,7 @@ const DETECTION_TIMEOUT_MS = 5000;
 /** A tight crop finds a difficult bird more often but can cut off its tail, so it is used only after a miss. */
 const WIDE_CROP_SCALE = 1.3;
 
-const BOX_WEIGHT_DECAY = 0.85;
-/** A wingbeat is faster than the detector, so the size never follows one detection completely. */
-const MAX_SIZE_GAIN = 0.8;
-const VERIFYING_CONFIDENCE = 0.6;
 const MIN_UNVERIFIED_CONFIDENCE = 0.19;
-const CONFIDENCE_SMOOTHING = 0.3;
-const MIN_NEIGHBOR_CONFIDENCE = 0.3;
-const MAX_NEIGHBOR_OVERLAP = 0.3;
 
 export type TrackState = {
   box: Rect;
@@ -48,60 +39,56 @@ export type TrackState = {
   /** The summed weight of the detections that are averaged in `box`. */
   boxWeight: number;
   target: TemplateTarget;
-  /** The other birds in the crop of the latest detection. */
+  /** The other birds nearby, at `locatedAtMs`. */
   neighbors: Rect[];
   inferenceCount: number;
   examinedAtMs: number;
   detectedAtMs: number;
-  /** The time of the latest match or detection. */
-  seenAtMs: number;
+  /** The time and the box of the latest detection or good match. */
+  locatedAtMs: number;
+  locatedBox: Rect;
 };
 
-function computeDetectionWeight({ confidence }: Detection): number {
-  return confidence ** 2;
-}
-
-export function createTrack(detection: Detection, isVerified: boolean, timestampMs: number): TrackState {
-  const { box, confidence } = detection;
-  return {
-    box,
-    confidence,
-    isVerified,
-    correlation: 0,
-    boxWeight: computeDetectionWeight(detection),
-    target: { trackId: timestampMs, revision: 0, box, keyframeBox: box },
-    neighbors: [],
-    inferenceCount: 0,
-    examinedAtMs: timestampMs,
-    detectedAtMs: timestampMs,
-    seenAtMs: timestampMs,
-  };
+export function isMatched(track: TrackState): boolean {
+  return track.correlation >= MATCHED_CORRELATION;
 }
 
 export function isTrackVisible(track: TrackState, timestampMs: number): boolean {
-  return timestampMs - track.seenAtMs <= BOX_TIMEOUT_MS;
+  return timestampMs - track.locatedAtMs <= BOX_TIMEOUT_MS;
 }
 
-/** Applies one frame's template match. Returns `null` when the track has ended. */
-export function updateTrack(
-  track: TrackState,
-  match: TrackingAnalysis['match'],
-  timestampMs: number,
-): TrackState | null {
+export function hasTrackEnded(track: TrackState, timestampMs: number): boolean {
+  if (timestampMs - track.detectedAtMs > DETECTION_TIMEOUT_MS) return true;
+  if (track.isVerified) return timestampMs - track.locatedAtMs > TRACK_LOSS_TIMEOUT_MS;
+  return !isTrackVisible(track, timestampMs) || track.confidence < MIN_UNVERIFIED_CONFIDENCE;
+}
+
+/** Moves the box and the template search to `box`. The template is kept. */
+function relocateTrack(track: TrackState, box: Rect): TrackState {
+  const target = { ...track.target, revision: track.target.revision + 1, box, keyframeBox: null };
+  return { ...track, box, locatedBox: box, target };
+}
+
+/** Applies one frame's template match. */
+export function updateTrack(track: TrackState, match: TrackingAnalysis['match'], timestampMs: number): TrackState {
+  if (match === null) return { ...track, correlation: 0 };
   // A frame that was in flight when the target changed still answers the previous target.
-  const { box, correlation } = match !== null && isSameTarget(match.target, track.target) ? match : track;
-  const undetectedMs = timestampMs - track.detectedAtMs;
-  const isSeen = correlation >= (undetectedMs <= BOX_TIMEOUT_MS ? MATCHED_CORRELATION : CERTAIN_CORRELATION);
-  const seenAtMs = isSeen ? timestampMs : track.seenAtMs;
-  const lossTimeoutMs = track.isVerified ? TRACK_LOSS_TIMEOUT_MS : BOX_TIMEOUT_MS;
-  const isRefuted = !track.isVerified && track.confidence < MIN_UNVERIFIED_CONFIDENCE;
-  if (isRefuted || timestampMs - seenAtMs > lossTimeoutMs || undetectedMs > DETECTION_TIMEOUT_MS) return null;
-  return { ...track, box, correlation, seenAtMs };
+  const isCurrent = isSameTarget(match.target, track.target);
+  const { box, correlation } = isCurrent ? match : track;
+  const wasJustDetected = timestampMs - track.detectedAtMs <= BOX_TIMEOUT_MS;
+  const isLocated = correlation >= (wasJustDetected ? MATCHED_CORRELATION : CERTAIN_CORRELATION);
+
+  // While its bird is occluded, the template drifts to a similar neighbour or to the background.
+  const hasDrifted = isOnNeighbor(box, track.neighbors) || (!isLocated && !isTrackVisible(track, timestampMs));
+  if (isCurrent && hasDrifted) return relocateTrack({ ...track, correlation: 0 }, track.locatedBox);
+  if (!isLocated) return { ...track, box, correlation };
+  const neighbors = moveNeighbors(track.neighbors, track.locatedBox, box);
+  return { ...track, box, correlation, neighbors, locatedAtMs: timestampMs, locatedBox: box };
 }
 
 export function planTrackInference(track: TrackState, view: View, lastInferenceAtMs: number): InferencePlan {
   const isSteady = track.correlation >= STEADY_CORRELATION && track.inferenceCount >= INITIAL_INFERENCE_COUNT;
-  const isMissedInPlace = track.detectedAtMs < track.examinedAtMs && track.correlation >= MATCHED_CORRELATION;
+  const isMissedInPlace = track.detectedAtMs < track.examinedAtMs && isMatched(track);
   const box = isMissedInPlace ? track.box : inflateRect(track.box, WIDE_CROP_SCALE);
   return {
     purpose: 'track',
@@ -110,59 +97,7 @@ export function planTrackInference(track: TrackState, view: View, lastInferenceA
   };
 }
 
-/**
- * Corrects the track with a result that describes an earlier frame. `examined` is the track as it was at that frame:
- * the detection is merged there, and the movement since then is added back.
- */
-export function applyTrackResult(
-  track: TrackState,
-  examined: TrackState,
-  result: InferenceResult,
-  view: View,
-): TrackState {
-  const { detections, timestampMs } = result;
-  const inferenceCount = track.inferenceCount + 1;
-  const isMatched = examined.correlation >= MATCHED_CORRELATION;
-  const expectation = { box: examined.box, isMatched, neighbors: track.neighbors };
-  const detection = associateDetection(detections, expectation, view.frameSize);
-  if (detection === null) {
-    // Defocus makes the detector miss a verified bird, so only an unverified one loses confidence.
-    const confidence = track.confidence * (track.isVerified ? 1 : 1 - CONFIDENCE_SMOOTHING);
-    return { ...track, confidence, inferenceCount, examinedAtMs: timestampMs };
-  }
-
-  // Earlier detections describe the bird only as far as it has kept its shape.
-  const similarity = clampValue((examined.correlation - 0.8) / (0.95 - 0.8), 0, 1);
-  const detectionWeight = computeDetectionWeight(detection);
-  const boxWeight = track.boxWeight * BOX_WEIGHT_DECAY * similarity ** 2 + detectionWeight;
-  const gain = detectionWeight / boxWeight;
-  const keyframeBox = createCenteredRect(
-    getRectCenter(interpolateRects(examined.box, detection.box, gain)),
-    interpolateRects(examined.box, detection.box, Math.min(gain, MAX_SIZE_GAIN)),
-  );
-  const wasFollowed = computeOverlap(examined.box, detection.box) >= 0.5;
-  const box = wasFollowed ? translateRect(keyframeBox, computeCenterOffset(examined.box, track.box)) : keyframeBox;
-  return {
-    ...track,
-    box,
-    confidence: track.confidence + (detection.confidence - track.confidence) * CONFIDENCE_SMOOTHING,
-    isVerified: track.isVerified || detection.confidence >= VERIFYING_CONFIDENCE,
-    boxWeight,
-    target: { ...track.target, revision: track.target.revision + 1, box, keyframeBox },
-    neighbors: detections
-      .filter((other) => other.confidence >= MIN_NEIGHBOR_CONFIDENCE)
-      .map((other) => other.box)
-      .filter((otherBox) => computeOverlap(otherBox, detection.box) <= MAX_NEIGHBOR_OVERLAP),
-    inferenceCount,
-    examinedAtMs: timestampMs,
-    detectedAtMs: timestampMs,
-    seenAtMs: Math.max(track.seenAtMs, timestampMs),
-  };
-}
-
-/** Moves the track to where `mapRect` puts it after a zoom or profile change. The template is kept. */
+/** Moves the track to where `mapRect` puts it after a zoom or a profile change. */
 export function remapTrack(track: TrackState, mapRect: (rect: Rect) => Rect): TrackState {
-  const box = mapRect(track.box);
-  const target = { ...track.target, revision: track.target.revision + 1, box, keyframeBox: null };
-  return { ...track, box, target, neighbors: track.neighbors.map(mapRect) };
+  return relocateTrack({ ...track, neighbors: track.neighbors.map(mapRect) }, mapRect(track.box));
 }

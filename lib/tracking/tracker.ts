@@ -3,6 +3,7 @@ import type { Detection } from '@/lib/services/detector';
 
 import type { TrackingAnalysis } from './analyzeTracking';
 import { isConfirmed } from './candidate';
+import { correctTrack, createTrack } from './correctTrack';
 import type { InferencePlan, InferenceResult } from './inferencePlan';
 import {
   applySearchResult,
@@ -13,7 +14,7 @@ import {
   startFastSweep,
   type Search,
 } from './search';
-import { applyTrackResult, createTrack, planTrackInference, remapTrack, updateTrack, type TrackState } from './track';
+import { hasTrackEnded, isMatched, planTrackInference, remapTrack, updateTrack, type TrackState } from './track';
 import { computeOverlap, isInView, type View } from './view';
 
 const MIN_INFERENCE_INTERVAL_MS = 1000 / 15;
@@ -69,14 +70,14 @@ export function applyFrame(previous: Tracker, analysis: TrackingAnalysis, timest
   const tracker = applyMotion(previous, analysis.motion, view);
   if (tracker.track === null) return tracker;
   const track = updateTrack(tracker.track, analysis.match, timestampMs);
-  if (track !== null && isInView(track.box, view)) return { ...tracker, track };
+  if (!hasTrackEnded(track, timestampMs) && isInView(track.box, view)) return { ...tracker, track };
   return tracker.search.selection === null ? resetTracker(tracker, null) : { ...tracker, track: null };
 }
 
-/** The search also runs beside a track: after a tap, and for motion near a track that is not verified. */
+/** The search also runs beside a track: after a tap, and for new motion while the track is not verified. */
 function isSearchDue({ search, lastInferenceAtMs }: Tracker, track: TrackState): boolean {
   if (search.selection !== null) return true;
-  const isTrackOverdue = track.inferenceCount === 0 || lastInferenceAtMs - track.examinedAtMs > MAX_TRACK_DELAY_MS;
+  const isTrackOverdue = !isMatched(track) || lastInferenceAtMs - track.examinedAtMs > MAX_TRACK_DELAY_MS;
   return !track.isVerified && !isTrackOverdue && hasSearchTarget(search, lastInferenceAtMs);
 }
 
@@ -110,12 +111,12 @@ export function applyInference(
   const detections = result.detections.filter(({ box }) => isInView(box, view));
   if (result.purpose === 'track') {
     if (tracker.track === null || examinedTrack === null) return tracker;
-    return { ...tracker, track: applyTrackResult(tracker.track, examinedTrack, { ...result, detections }, view) };
+    return { ...tracker, track: correctTrack(tracker.track, examinedTrack, { ...result, detections }, view.frameSize) };
   }
   const search = applySearchResult(tracker.search, {
     ...result,
     detections: detections.filter((detection) => canReplaceTrack(detection, tracker)),
   });
   if (search.candidate === null || !isConfirmed(search.candidate)) return { ...tracker, search };
-  return resetTracker(tracker, createTrack(search.candidate, search.selection !== null, result.timestampMs));
+  return resetTracker(tracker, createTrack(search.candidate, result, search.selection !== null));
 }

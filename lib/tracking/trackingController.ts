@@ -8,14 +8,13 @@ import type { FrameAnalysis } from '@/lib/frames/analyzeFrame';
 import type { FramePipeline } from '@/lib/frames/framePipeline';
 import type { Circle } from '@/lib/geometry/circle';
 import { containsPoint, FULL_FRAME, type Point, type Rect } from '@/lib/geometry/rect';
-import { mapRegionRectToFrame } from '@/lib/geometry/rectTransforms';
-import { invertRotation, rotateRect } from '@/lib/geometry/rotation';
 import { mapFrameRectToSensor, mapSensorRectToFrame } from '@/lib/geometry/sensorSpace';
 import { getVisibleBounds } from '@/lib/geometry/visibleCircle';
 import type { Notifier } from '@/lib/notices/notifier';
-import type { Detection, Detector } from '@/lib/services/detector';
+import type { Detector } from '@/lib/services/detector';
 
 import type { DetectorInput, TrackingRequest } from './analyzeTracking';
+import { createFrameDetector, type FrameDetector } from './frameDetector';
 import { selectPoint } from './search';
 import { isTrackVisible } from './track';
 import {
@@ -26,11 +25,9 @@ import {
   recordInferenceStart,
   remapTracker,
   resetTracker,
+  type Tracker,
 } from './tracker';
 import type { View, WatchZone } from './view';
-
-/** A single failed inference counts as one without a bird, and shows no notice. */
-const REPORTED_FAILURE_COUNT = 15;
 
 export type Track = { box: Rect; confidence: number };
 export type TrackEvent = { timestampMs: number; track: Track | null };
@@ -65,13 +62,13 @@ export function createTrackingController(dependencies: Dependencies): TrackingCo
   let latestEvent: TrackEvent = { timestampMs: 0, track: null };
   let tracker = INITIAL_TRACKER;
   let zone: WatchZone | null = null;
-  let detector: Detector | null = null;
+  let detectBirds: FrameDetector | null = null;
   let pendingInference: { isObsolete: boolean } | null = null;
   let answeredInferenceId = 0;
   let consecutiveFailureCount = 0;
 
   function isActive(): boolean {
-    return detector !== null && store.getState().isEnabled && camera.store.getState().status === 'running';
+    return detectBirds !== null && store.getState().isEnabled && camera.store.getState().status === 'running';
   }
 
   function getView(): View {
@@ -102,24 +99,8 @@ export function createTrackingController(dependencies: Dependencies): TrackingCo
     trackEvents.emitEvent(event);
   }
 
-  async function detectBirds({ request, rgb }: DetectorInput): Promise<Detection[]> {
-    try {
-      const detections = (await detector?.detect(rgb)) ?? [];
-      consecutiveFailureCount = 0;
-      return detections.map(({ box, confidence }) => ({
-        box: mapRegionRectToFrame(rotateRect(box, invertRotation(request.rotation)), request.region),
-        confidence,
-      }));
-    } catch (error) {
-      consecutiveFailureCount += 1;
-      if (consecutiveFailureCount === REPORTED_FAILURE_COUNT) {
-        notifier.showError('Bird detection is not working. Tap to focus instead.', error);
-      }
-      return [];
-    }
-  }
-
   async function runInference(input: DetectorInput, timestampMs: number): Promise<void> {
+    if (detectBirds === null || pendingInference !== null) return;
     const inference = { isObsolete: false };
     const examinedTrack = tracker.track;
     pendingInference = inference;
@@ -134,14 +115,14 @@ export function createTrackingController(dependencies: Dependencies): TrackingCo
     if (analysis === null || !isActive()) return;
     answeredInferenceId = analysis.answeredInferenceId;
     tracker = applyFrame(tracker, analysis, timestampMs, getView());
-    if (analysis.detectorInput && !pendingInference) void runInference(analysis.detectorInput, timestampMs);
+    if (analysis.detectorInput) void runInference(analysis.detectorInput, timestampMs);
     publishRequest();
     const { track } = tracker;
     const isVisible = track !== null && isTrackVisible(track, timestampMs);
     publishTrack({ timestampMs, track: isVisible ? { box: track.box, confidence: track.confidence } : null });
   }
 
-  function replaceTracker(nextTracker: typeof tracker): void {
+  function replaceTracker(nextTracker: Tracker): void {
     tracker = nextTracker;
     if (pendingInference) pendingInference.isObsolete = true;
     publishRequest();
@@ -165,8 +146,8 @@ export function createTrackingController(dependencies: Dependencies): TrackingCo
   camera.store.subscribe(handleCameraChange);
   subscribeToValue(settings.store, (state) => state.detectionDefault, setEnabled);
   loadDetector().then(
-    (loadedDetector) => {
-      detector = loadedDetector;
+    (detector) => {
+      detectBirds = createFrameDetector(detector, notifier);
       store.setState({ modelStatus: 'ready' });
       publishRequest();
     },
