@@ -47,10 +47,13 @@ export async function createBrowserFileSystem(): Promise<BrowserFileSystem> {
   async function openFile(path: FilePath): Promise<FileHandle> {
     if (!files.has(path)) setContent(path, []);
     const initialFile = getFile(path);
+    // Each blob read queues behind the simulated camera, so the content is read once until it changes.
+    let cachedRead: { file: File; buffer: Promise<ArrayBuffer> } | undefined;
     return {
       async readBytes(offset, length) {
-        const part = getFile(path).slice(offset, offset + length);
-        return new Uint8Array(await part.arrayBuffer());
+        const file = getFile(path);
+        if (cachedRead?.file !== file) cachedRead = { file, buffer: file.arrayBuffer() };
+        return new Uint8Array((await cachedRead.buffer).slice(offset, offset + length));
       },
       writeBytes(offset, bytes) {
         // Blob slices are references, so a write copies only `bytes`.

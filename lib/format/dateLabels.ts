@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+const NO_BREAK_SPACE = '\u00A0';
 const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
 
 /** Follows the 12-hour or 24-hour convention of the phone's locale. */
@@ -25,5 +26,5 @@ export function formatLongDate(date: Date): string {
 /** Formats `timestamp` as "Today, 7:41 AM". */
 export function formatDayAndTime(timestamp: string, today: string): string {
   const [day] = timestamp.split('T');
-  return `${formatDayLabel(day, today)}, ${formatTimeOfDay(timestamp)}`;
+  return `${formatDayLabel(day, today)}, ${formatTimeOfDay(timestamp).replaceAll(' ', NO_BREAK_SPACE)}`;
 }
