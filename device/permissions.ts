@@ -28,8 +28,18 @@ const REQUESTERS: Record<PermissionName, () => Promise<PermissionStatus>> = {
   location: async () => (await Location.requestForegroundPermissionsAsync()).status,
 };
 
+/** On Android, VisionCamera reports a refused permission as `not-determined` for as long as it can be requested again. */
+const refusedNames = new Set<PermissionName>();
+
 export const permissions: Permissions = {
-  getStatus: (name) => STATUS_READERS[name](),
-  requestPermission: (name) => REQUESTERS[name](),
+  async getStatus(name) {
+    const status = await STATUS_READERS[name]();
+    return status === 'undetermined' && refusedNames.has(name) ? 'denied' : status;
+  },
+  async requestPermission(name) {
+    const status = await REQUESTERS[name]();
+    if (status === 'denied') refusedNames.add(name);
+    return status;
+  },
   openSystemSettings: () => Linking.openSettings(),
 };

@@ -35,6 +35,10 @@ export type LensSource = {
 /** Everything that differs between iOS and Android. */
 export type CameraPlatform = {
   previewOutput: CameraPreviewOutput;
+  /** Defined where a session depends on whether the preview view is drawn. */
+  setPreviewVisible?: (isVisible: boolean) => void;
+  /** Whether a native session can always be started again after a stop. */
+  isSessionReusable: boolean;
   /** The length of one unit of `Frame.timestamp`. */
   timestampUnitMs: number;
   /** VisionCamera names the two landscape device orientations oppositely on the two platforms. */

@@ -1,16 +1,18 @@
 import pTimeout from 'p-timeout';
-import { VisionCamera, type CameraSession as NativeSession } from 'react-native-vision-camera';
+import type { CameraSession as NativeSession } from 'react-native-vision-camera';
 
 import { createEmitter } from '@/lib/events/emitter';
-import { LENSES, type CameraConfiguration, type CameraEvent, type CameraSession } from '@/lib/services/cameraSession';
+import type { Size } from '@/lib/geometry/rect';
+import type { CameraEvent, CameraOutput, CameraSession } from '@/lib/services/cameraSession';
 
 import type { CameraPlatform, LensControls, LensSource } from './cameraPlatform';
 import { createCaptureOutputFactory, type CaptureOutput } from './captureOutput';
 import type { DeviceFrameSource } from './frameSource';
+import { createLensOpener } from './lensOpener';
 import type { MountOrientation } from './mountOrientation';
 import { createConnection, createNativeSession } from './nativeSession';
 
-const FIRST_FRAME_TIMEOUT_MS = 5000;
+const FIRST_FRAME_TIMEOUT_S = 5;
 
 export type DeviceCameraSession = CameraSession & {
   /** Both return `undefined` unless a session is running. */
@@ -23,54 +25,46 @@ type Dependencies = { platform: CameraPlatform; frameSource: DeviceFrameSource; 
 
 type ActiveSession = { controls: LensControls; captureOutput: CaptureOutput };
 
+/** Waits one second at a time, so that time spent suspended in the background does not count towards the timeout. */
+async function waitForFirstFrame(pendingFrameSize: Promise<Size>): Promise<Size> {
+  for (let elapsedS = 0; elapsedS < FIRST_FRAME_TIMEOUT_S; elapsedS++) {
+    const frameSize = await pTimeout(pendingFrameSize, { milliseconds: 1000, message: false });
+    if (frameSize !== undefined) return frameSize;
+  }
+  throw new Error(`The camera delivered no frame within ${FIRST_FRAME_TIMEOUT_S} s`);
+}
+
 export function createCameraSession({ platform, frameSource, mountOrientation }: Dependencies): DeviceCameraSession {
   const events = createEmitter<CameraEvent>();
   const createCaptureOutput = createCaptureOutputFactory(platform);
-  /** Keyed by configuration, so that a source that delivers no frames delays only the first start. */
-  const workingSourceIndices = new Map<string, number>();
+  const { listLenses, openLens } = createLensOpener(platform, openSource);
   let nativeSession: NativeSession | undefined;
   let activeSession: ActiveSession | undefined;
+  /** A start that its caller has timed out is still in progress when the next call arrives. */
+  let latestStart: AbortController | undefined;
 
   function requireControls(): LensControls {
     if (activeSession === undefined) throw new Error('The camera session is not running');
     return activeSession.controls;
   }
 
-  async function openSource(source: LensSource, { output }: CameraConfiguration): Promise<ActiveSession> {
-    nativeSession ??= await createNativeSession(events.emitEvent);
+  async function openSource(source: LensSource, output: CameraOutput): Promise<ActiveSession> {
+    const session = (nativeSession ??= await createNativeSession(events.emitEvent));
     const captureOutput = createCaptureOutput(output);
     const frameStream = frameSource.getFrameStream(output.profile);
     const outputs = { preview: platform.previewOutput, frames: frameStream.output, capture: captureOutput.output };
     source.prepareSession?.(output);
-    const [controller] = await nativeSession.configure([createConnection(source.device, outputs)], {
+    const [controller] = await session.configure([createConnection(source.device, outputs)], {
       allowHapticsAndSystemSoundsPlayback: true,
     });
-    await nativeSession.start();
+    await session.start();
     // On Android `start` resolves before the camera opens. A frame shows that it works, and at which size.
-    const frameSize = await pTimeout(frameStream.startAnalysis(), {
-      milliseconds: FIRST_FRAME_TIMEOUT_MS,
-      message: `The camera delivered no frame within ${FIRST_FRAME_TIMEOUT_MS} ms`,
-    });
+    const frameSize = await waitForFirstFrame(frameStream.startAnalysis());
     return { controls: source.createControls(controller, frameSize), captureOutput };
   }
 
-  async function openLens(configuration: CameraConfiguration): Promise<ActiveSession> {
-    const sources = platform.listLensSources(await VisionCamera.createDeviceFactory(), configuration.lens);
-    const configurationKey = JSON.stringify(configuration);
-    let lastError: unknown = new Error(`The phone has no rear camera for the lens ${configuration.lens}`);
-    for (let index = workingSourceIndices.get(configurationKey) ?? 0; index < sources.length; index++) {
-      try {
-        const session = await openSource(sources[index], configuration);
-        workingSourceIndices.set(configurationKey, index);
-        return session;
-      } catch (error) {
-        lastError = error;
-      }
-    }
-    throw lastError;
-  }
-
   async function endActiveSession(): Promise<void> {
+    latestStart?.abort();
     if (activeSession === undefined) return;
     const { controls, captureOutput } = activeSession;
     activeSession = undefined;
@@ -80,20 +74,24 @@ export function createCameraSession({ platform, frameSource, mountOrientation }:
   }
 
   return {
-    async listLenses() {
-      const deviceFactory = await VisionCamera.createDeviceFactory();
-      return LENSES.filter((lens) => platform.listLensSources(deviceFactory, lens).length > 0);
-    },
+    listLenses,
     async startSession(configuration) {
       await endActiveSession();
-      activeSession = await openLens(configuration);
+      latestStart = new AbortController();
+      const { signal } = latestStart;
+      const session = await openLens(configuration, signal);
+      if (signal.aborted) throw new Error('startSession was superseded by a later call');
+      activeSession = session;
       mountOrientation.startUpdates();
-      return activeSession.controls.capabilities;
+      return session.controls.capabilities;
     },
     async stopSession() {
       mountOrientation.stopUpdates();
       await endActiveSession();
       await nativeSession?.stop();
+      if (platform.isSessionReusable) return;
+      nativeSession?.dispose();
+      nativeSession = undefined;
     },
     setZoom: async (zoom) => requireControls().setZoom(zoom),
     addEventListener: events.addListener,

@@ -1,15 +1,26 @@
-import type { ComponentType, ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { NativePreviewView, type CameraPreviewOutput } from 'react-native-vision-camera';
+import { NativePreviewView } from 'react-native-vision-camera';
 
-export function createCameraPreview(previewOutput: CameraPreviewOutput): ComponentType {
+import type { CameraPlatform } from './cameraPlatform';
+
+export function createCameraPreview({ previewOutput, setPreviewVisible }: CameraPlatform): ComponentType {
   return function CameraPreview(): ReactNode {
+    const isFocused = useIsFocused();
+
+    useEffect(() => {
+      if (!isFocused) return;
+      setPreviewVisible?.(true);
+      return () => setPreviewVisible?.(false);
+    }, [isFocused]);
+
     return (
       <NativePreviewView
         style={StyleSheet.absoluteFill}
         previewOutput={previewOutput}
         resizeMode="cover"
-        // On Android this is a TextureView, which keeps its surface while another tab hides it.
+        // On Android this is a TextureView, which is clipped and layered like any other view.
         implementationMode="compatible"
       />
     );

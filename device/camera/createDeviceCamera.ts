@@ -30,6 +30,6 @@ export function createDeviceCamera(fileSystem: FileSystem): CameraServices & { C
     stillCamera: createStillCamera(captureDependencies),
     videoRecorder: createVideoRecorder(captureDependencies, platform.clipFileExtension),
     packetEncoder: createPacketEncoder(cameraSession, frameSource),
-    CameraPreview: createCameraPreview(platform.previewOutput),
+    CameraPreview: createCameraPreview(platform),
   };
 }

@@ -23,12 +23,14 @@ async function startRecorder(recorder: Recorder, onEnded: (error: Error | null) 
     onEnded(error);
   }
 
-  await recorder.startRecording(() => handleFinalized(null), handleFinalized);
+  // On Android the start never settles when the camera closes before the first frame is written.
+  await Promise.race([recorder.startRecording(() => handleFinalized(null), handleFinalized), finalization]);
   return {
     async stopRecording() {
       if (isRecording) {
         isRecording = false;
-        await recorder.stopRecording();
+        // On Android the stop rejects when the recorder has just finalized the file by itself.
+        await Promise.race([finalization, recorder.stopRecording()]);
       }
       await finalization;
     },

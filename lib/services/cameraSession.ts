@@ -31,6 +31,8 @@ export type CameraCapabilities = {
   frameSize: Size;
   /** Relative to the lens, whose own field of view is 1. */
   maxZoom: number;
+  /** `true` when the phone could not lock the wide lens, and may change to another by itself. */
+  canSwitchLens?: boolean;
   supportsManualFocus: boolean;
   /** `null` when the lens does not accept a manual ISO and shutter. */
   sensorLimits: SensorLimits | null;
@@ -41,7 +43,7 @@ export type CameraEvent =
   { type: 'interrupted'; reason: 'systemPressure' | 'other' } | { type: 'resumed' } | { type: 'failed'; error: Error };
 
 export type CameraSession = {
-  /** Lists the rear lenses that can be locked, widest first. */
+  /** Lists the rear lenses, widest first. A failed start removes an ultra or tele lens that cannot be locked. */
   listLenses: () => Promise<Lens[]>;
   /** Starts or reconfigures the session, which resets zoom, focus and exposure. Calls do not overlap. */
   startSession: (configuration: CameraConfiguration) => Promise<CameraCapabilities>;

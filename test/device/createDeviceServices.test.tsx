@@ -56,7 +56,7 @@ const FOCUS_POINT_READERS = {
   },
 };
 
-it.each(['ios', 'android'])('on %s, takes camera frames through to a focus call and a saved photo', async (os) => {
+async function renderOnPhone(os) {
   jest.useFakeTimers();
   jest.clearAllTimers();
   Asset.create.mockClear();
@@ -68,6 +68,11 @@ it.each(['ios', 'android'])('on %s, takes camera frames through to a focus call 
     fringeCorrection: false,
   });
   await renderWithServices(services);
+  return phone;
+}
+
+it.each(['ios', 'android'])('on %s, takes camera frames through to a focus call and a saved photo', async (os) => {
+  const phone = await renderOnPhone(os);
 
   await advanceTime(700);
   await pressControl('button', 'Take photo');
@@ -77,4 +82,12 @@ it.each(['ios', 'android'])('on %s, takes camera frames through to a focus call 
   expect(Math.hypot(focusPoint.x - 0.75, focusPoint.y - 0.4)).toBeLessThan(0.05);
   const [libraryUri] = Asset.create.mock.lastCall;
   expect([...(await new File(libraryUri).bytes())]).toEqual([...PHOTO_JPEG]);
+});
+
+it('on Android, streams to the preview view only while the Camera tab is shown', async () => {
+  const { cameraControls } = await renderOnPhone('android');
+
+  await pressControl('tab', 'Settings');
+
+  expect(cameraControls.setPreviewVisible.mock.calls).toEqual([[true], [false]]);
 });

@@ -25,6 +25,18 @@ it('reports a refused microphone request as denied', async () => {
   expect(await permissions.requestPermission('microphone')).toBe('denied');
 });
 
+it.each([
+  ['not-determined', 'denied'],
+  ['authorized', 'granted'],
+])('reads the status %s as %s after a refusal', async (nativeStatus, expectedStatus) => {
+  VisionCamera.requestMicrophonePermission = async () => false;
+  await permissions.requestPermission('microphone');
+
+  VisionCamera.microphonePermissionStatus = nativeStatus;
+
+  expect(await permissions.getStatus('microphone')).toBe(expectedStatus);
+});
+
 it('requests write-only access to the photo library, with no media type to read', async () => {
   await permissions.requestPermission('photoLibrary');
 

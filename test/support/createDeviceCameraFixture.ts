@@ -9,6 +9,9 @@ export const PHOTO_OUTPUT = { profile: 'photo' };
 export const VIDEO_OUTPUT = { profile: 'video', resolution: '1080', isAudioEnabled: true };
 export const PREROLL_OUTPUT = { profile: 'preroll', resolution: '4K', isAudioEnabled: true };
 
+/** Longer than the first-frame timeout. */
+export const TIMEOUT_FRAME_COUNT = 160;
+
 export function advanceFrames(frameCount) {
   return jest.advanceTimersByTimeAsync(frameCount * FRAME_INTERVAL_MS);
 }

@@ -19,6 +19,7 @@ export type AndroidLens = {
   baseZoomRatio: number;
   /** The zoom ratio above which `device` would switch to another lens. */
   maxZoomRatio: number;
+  canSwitchLens: boolean;
 };
 
 function computeMagnification(lens: LensCharacteristics, reference: LensCharacteristics): number {
@@ -35,7 +36,7 @@ function classifyLens(lens: LensCharacteristics, defaultLens: LensCharacteristic
 
 function describeDevice(controls: CameraControls, device: CameraDevice): AndroidLens {
   const characteristics = controls.getLensCharacteristics(device.id);
-  return { device, characteristics, baseZoomRatio: 1, maxZoomRatio: Infinity };
+  return { device, characteristics, baseZoomRatio: 1, maxZoomRatio: Infinity, canSwitchLens: false };
 }
 
 function listMembers(controls: CameraControls, camera: AndroidLens): AndroidLens[] {
@@ -73,5 +74,7 @@ export function listAndroidLenses(
 
   // The app must have a camera even where pinning fails, so the wide lens falls back to the logical camera.
   const teleRatios = defaultMembers.filter((member) => isOfType(member, 'tele')).map((member) => member.baseZoomRatio);
-  return [...lockedLenses, { ...defaultCamera, maxZoomRatio: LENS_SWITCH_MARGIN * Math.min(...teleRatios) }];
+  const maxZoomRatio = LENS_SWITCH_MARGIN * Math.min(...teleRatios);
+  const canSwitchLens = defaultMembers.some((member) => isOfType(member, 'ultra') || isOfType(member, 'tele'));
+  return [...lockedLenses, { ...defaultCamera, maxZoomRatio, canSwitchLens }];
 }

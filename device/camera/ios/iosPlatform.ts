@@ -30,6 +30,7 @@ function createControls(controller: CameraController, frameSize: Size): LensCont
 export function createIosPlatform(): CameraPlatform {
   return {
     previewOutput: VisionCamera.createPreviewOutput(),
+    isSessionReusable: true,
     timestampUnitMs: 1000,
     mountRotations: { up: 0, right: 90, down: 180, left: 270 },
     // The other modes fuse several frames, and may override the manual ISO and shutter to do so.

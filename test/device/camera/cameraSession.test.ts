@@ -5,6 +5,7 @@ import {
   PHOTO_OUTPUT,
   PLATFORMS,
   PREROLL_OUTPUT,
+  TIMEOUT_FRAME_COUNT,
   VIDEO_OUTPUT,
 } from '@/test/support/createDeviceCameraFixture';
 
@@ -53,6 +54,27 @@ describe.each(PLATFORMS)('on %s', (os) => {
 
     await expect(focusControl.holdFocus()).rejects.toThrow('not running');
   });
+});
+
+it('starts again after Android has destroyed the activity', async () => {
+  const { phone, cameraSession, startSession } = await createRunningDeviceCamera('android');
+  await cameraSession.stopSession();
+  phone.session.isDestroyed = true;
+
+  await expect(startSession({ frameCount: 2 * TIMEOUT_FRAME_COUNT })).resolves.toHaveProperty('frameSize');
+});
+
+it('does not let a superseded start reconfigure the running session', async () => {
+  const { phone, cameraSession, startSession } = createDeviceCameraFixture('android');
+  phone.isCameraBusy = true;
+  const supersededStart = Promise.allSettled([cameraSession.startSession({ lens: 'wide', output: PHOTO_OUTPUT })]);
+  await advanceFrames(1);
+  phone.isCameraBusy = false;
+
+  await startSession({ lens: 'tele', frameCount: TIMEOUT_FRAME_COUNT });
+
+  expect(phone.cameraControls.physicalCameraId).toBe('tele');
+  expect(await supersededStart).toMatchObject([{ status: 'rejected' }]);
 });
 
 it.each([

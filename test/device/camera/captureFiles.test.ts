@@ -103,4 +103,24 @@ describe('startRecording', () => {
 
     await expect(recording.stopRecording()).resolves.toBeUndefined();
   });
+
+  it('resolves a stop that the end of the recorder overtakes', async () => {
+    const { recording, recorder } = await startRecording();
+    recorder.stopRecording.mockImplementation(async () => {
+      recorder.onFinished();
+      throw new Error('Not currently recording!');
+    });
+
+    await expect(recording.stopRecording()).resolves.toBeUndefined();
+  });
+
+  it('settles when the recorder ends without having started', async () => {
+    const { videoRecorder, phone } = await createRunningDeviceCamera('android', { output: VIDEO_OUTPUT });
+    const onEnded = jest.fn();
+    phone.recorder.startRecording = (onFinished) => new Promise(() => onFinished());
+
+    await videoRecorder.startRecording('media/clip.mp4', onEnded);
+
+    expect(onEnded).toHaveBeenCalledWith(null);
+  });
 });

@@ -5,9 +5,6 @@ import {
   PLATFORMS,
 } from '@/test/support/createDeviceCameraFixture';
 
-/** Longer than the first-frame timeout. */
-const TIMEOUT_FRAME_COUNT = 160;
-
 const SINGLE_CAMERA = { ios: [createIosDevice('wide-angle')], android: [createAndroidDevice('main')] };
 
 describe.each(PLATFORMS)('on %s', (os) => {
@@ -81,28 +78,16 @@ describe('on Android', () => {
     expect(await cameraSession.listLenses()).toEqual(['wide']);
   });
 
-  it('falls back to the logical camera, below its tele lens, when the pinned wide lens delivers no frame', async () => {
-    const { phone, startSession } = createDeviceCameraFixture('android', { supportsPinning: false });
+  it('zooms a pinned ultra lens from the minimum ratio of a logical camera that cannot zoom out', async () => {
+    const { phone, cameraSession, startSession } = createDeviceCameraFixture('android');
+    const configureSession = phone.session.configure.getMockImplementation();
+    phone.session.configure.mockImplementation(async (connections) =>
+      (await configureSession(connections)).map((controller) => ({ ...controller, minZoom: 1 })),
+    );
+    await startSession({ lens: 'ultra' });
 
-    const capabilities = await startSession({ frameCount: TIMEOUT_FRAME_COUNT });
+    await cameraSession.setZoom(2);
 
-    expect(phone.cameraControls.physicalCameraId).toBeUndefined();
-    expect(capabilities.maxZoom).toBe(4.5);
-  });
-
-  it('does not pin again after a fallback', async () => {
-    const { phone, startSession } = createDeviceCameraFixture('android', { supportsPinning: false });
-    await startSession({ frameCount: TIMEOUT_FRAME_COUNT });
-    phone.cameraControls.configurePreview.mockClear();
-
-    await startSession({ frameCount: TIMEOUT_FRAME_COUNT });
-
-    expect(phone.cameraControls.configurePreview.mock.calls).toEqual([[false, undefined]]);
-  });
-
-  it('fails when the pinned tele lens delivers no frame', async () => {
-    const { startSession } = createDeviceCameraFixture('android', { supportsPinning: false });
-
-    await expect(startSession({ lens: 'tele', frameCount: TIMEOUT_FRAME_COUNT })).rejects.toThrow('no frame');
+    expect(phone.session.controller.setZoom).toHaveBeenCalledWith(2);
   });
 });

@@ -37,11 +37,16 @@ export function createFakeNativeSession({ os, frameOrientation, canStream }) {
       session.controller = createFakeController(os, connection.input);
       return [session.controller];
     }),
-    start: async () => void (frameTimer ??= setInterval(deliverFrame, FRAME_INTERVAL_MS)),
+    /** As on Android once the activity has been destroyed, a start then succeeds and opens no camera. */
+    isDestroyed: false,
+    async start() {
+      if (!session.isDestroyed) frameTimer ??= setInterval(deliverFrame, FRAME_INTERVAL_MS);
+    },
     async stop() {
       clearInterval(frameTimer);
       frameTimer = undefined;
     },
+    dispose: jest.fn(),
     addOnErrorListener: (listener) => void (session.onError = listener),
     addOnInterruptionStartedListener: (listener) => void (session.onInterruptionStarted = listener),
     addOnInterruptionEndedListener: (listener) => void (session.onInterruptionEnded = listener),

@@ -19,7 +19,11 @@ jest.mock('react-native-vision-camera-worklets', () => ({ createWorkletRuntimeFo
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   createWorkletRuntime: () => ({}),
-  createSynchronizable: (value) => ({ getBlocking: () => value, setBlocking: (nextValue) => (value = nextValue) }),
+  // On a phone each read returns a new copy.
+  createSynchronizable: (value) => ({
+    getBlocking: () => structuredClone(value),
+    setBlocking: (nextValue) => (value = nextValue),
+  }),
   scheduleOnRuntime: (_runtime, worklet, ...workletArguments) => worklet(...workletArguments),
 }));
 
@@ -35,6 +39,7 @@ function createFakeCameraControls(devices) {
     configurePreview: jest.fn(
       (_isWidescreen, physicalCameraId) => (cameraControls.physicalCameraId = physicalCameraId),
     ),
+    setPreviewVisible: jest.fn(),
     getLensCharacteristics: (cameraId) => devices.find((device) => device.id === cameraId).characteristics,
     getCaptureState: () => cameraControls.captureState,
     applyControls: async (_controller, controls) => void (cameraControls.controls = controls),
@@ -65,8 +70,9 @@ export function installFakePhone(os, options) {
   const { writeFile, devices = DEFAULT_DEVICES[os], frameOrientation = 'left', supportsPinning = true } = options;
   const listedDevices = devices.filter((device) => device.isListed !== false);
   const cameraControls = createFakeCameraControls(devices);
-  const canStream = () => supportsPinning || cameraControls.physicalCameraId === undefined;
+  const canStream = () => !phone.isCameraBusy && (supportsPinning || cameraControls.physicalCameraId === undefined);
   const phone = {
+    isCameraBusy: false,
     ...createFakeCaptureOutputs(writeFile),
     cameraControls,
     session: createFakeNativeSession({ os, frameOrientation, canStream }),
@@ -86,7 +92,7 @@ export function installFakePhone(os, options) {
     cameraPermissionStatus: 'authorized',
     microphonePermissionStatus: 'authorized',
     createDeviceFactory: async () => ({ cameraDevices: listedDevices, getDefaultCamera: () => listedDevices[0] }),
-    createCameraSession: async () => phone.session,
+    createCameraSession: async () => Object.assign(phone.session, { isDestroyed: false }),
     createOrientationManager: () => phone.orientationManager,
     createNormalizedMeteringPoint: (x, y) => ({ x, y }),
     createPreviewOutput: () => ({ name: 'preview' }),
