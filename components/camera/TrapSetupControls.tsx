@@ -19,9 +19,9 @@ export default function TrapSetupControls(): ReactNode {
   const isCollapsed = useCameraScreenState((state) => state.isTrapPanelCollapsed);
 
   const instructionRow = (
-    <View style={tw`flex-row items-center justify-between pl-4 pr-2`}>
+    <View style={tw`flex-row items-center justify-between pl-4 pr-1`}>
       <ModeSwitch />
-      <Chip tone="plain" label="Draw around the perch" />
+      <Chip tone="plain" label="Draw round the perch" />
     </View>
   );
 

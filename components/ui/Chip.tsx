@@ -47,7 +47,7 @@ export default function Chip({
       {pill}
     </Touchable>
   ) : (
-    <View accessible role="status" aria-label={accessibilityLabel} style={tw`justify-center`}>
+    <View accessible role="status" aria-label={accessibilityLabel} style={tw`shrink justify-center`}>
       {pill}
     </View>
   );
