@@ -47,7 +47,7 @@ export default function TrapArmingPanel({ isCollapsed, onCollapsedChange }: Trap
   }
 
   return (
-    <Panel style={tw`shrink gap-2.5 px-3.5 py-3`}>
+    <Panel style={tw`shrink gap-2.5 p-3`}>
       {showsOptions && (
         <ScrollView alwaysBounceVertical={false}>
           <TrapOptionControls />

@@ -25,7 +25,7 @@ export default function TrapOptionControls(): ReactNode {
   return (
     <View>
       <View style={tw`flex-row flex-wrap items-center`}>
-        <AppText style={tw`grow text-sm`}>Sensitivity</AppText>
+        <AppText style={tw`grow pr-1.5 text-sm`}>Sensitivity</AppText>
         <SegmentedControl
           label="Sensitivity, where 5 is the most sensitive"
           segments={SENSITIVITY_SEGMENTS}

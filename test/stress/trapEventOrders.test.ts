@@ -83,10 +83,12 @@ function assertForAllScenarios(seed, assertResult) {
   return fc.assert(property, { seed, numRuns: 20 });
 }
 
-it('never starts a capture during the cooldown', () =>
-  assertForAllScenarios(1, ({ cooldownDurationsMs }) => {
-    expect(Math.min(...cooldownDurationsMs)).toBeGreaterThanOrEqual(COOLDOWN_S * 1000);
-  }));
+it('never starts a capture during the cooldown', async () => {
+  expect.hasAssertions();
+  await assertForAllScenarios(1, ({ cooldownDurationsMs }) => {
+    for (const durationMs of cooldownDurationsMs) expect(durationMs).toBeGreaterThanOrEqual(COOLDOWN_S * 1000);
+  });
+});
 
 it('never leaves a recording or a session open', () =>
   assertForAllScenarios(2, ({ shutter, videoRecorder, readSessions }) => {

@@ -26,20 +26,20 @@ export function estimateGain(patch: Uint8Array, { activeCells, mean }: Backgroun
 /** Removes `shift` and measures the global brightness change. A cell that shook out of view gets its background value. */
 export function stabilizePatch(patch: Uint8Array, model: BackgroundModel, shift: Point): StabilizedPatch {
   'worklet';
-  const gain = estimateGain(patch, model);
-  if (shift.x === 0 && shift.y === 0) return { values: patch, gain };
-
   const readValue = createShiftedReader(patch, shift);
   const firstColumn = Math.ceil(-shift.x);
   const endColumn = firstColumn + GRID_SIZE - 1;
-  const values = new Uint8Array(CELL_COUNT);
+  const values = patch.slice();
+  const hiddenCells: number[] = [];
   for (let row = 1; row < GRID_SIZE - 1; row++) {
     const isRowVisible = row + shift.y >= 0 && row + shift.y < GRID_SIZE - 1;
     const rowEnd = (row + 1) * GRID_SIZE - 1;
     for (let column = 1, cell = row * GRID_SIZE + 1; cell < rowEnd; column++, cell++) {
-      const isVisible = isRowVisible && column >= firstColumn && column < endColumn;
-      values[cell] = isVisible ? readValue(cell) : Math.min(255, Math.round(model.mean[cell] * gain));
+      if (isRowVisible && column >= firstColumn && column < endColumn) values[cell] = readValue(cell);
+      else hiddenCells.push(cell);
     }
   }
-  return { values, gain: estimateGain(values, model) };
+  const gain = estimateGain(values, model);
+  for (const cell of hiddenCells) values[cell] = Math.min(255, Math.round(model.mean[cell] * gain));
+  return { values, gain };
 }
