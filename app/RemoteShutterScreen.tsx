@@ -26,7 +26,7 @@ export default function RemoteShutterScreen(): ReactNode {
           illustration={<RemoteIllustration state="off" />}
           isWorking={false}
           title="Keep the scope still"
-          message="Turn on Remote shutter to fire the camera from a Bluetooth remote."
+          message="Turn on Remote shutter to use a Bluetooth remote."
         />
       )}
       <Group footnote="The phone’s own volume buttons fire the shutter too. Away from the camera they change the volume.">

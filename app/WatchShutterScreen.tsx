@@ -27,7 +27,7 @@ export default function WatchShutterScreen(): ReactNode {
       <SetupSteps
         title="Set up"
         steps={SETUP_STEPS}
-        footnote="Your watch buzzes for each capture, and tells you if one fails. It works whether Remote shutter is on or off."
+        footnote="Your watch buzzes for each capture, and tells you if one fails. It does not need the Remote shutter setting to be on."
       />
     </StackScreen>
   );

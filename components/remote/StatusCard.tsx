@@ -18,7 +18,7 @@ export default function StatusCard({ illustration, title, message, isWorking }: 
             {title}
           </AppText>
         </View>
-        <AppText tone="secondary" style={tw`max-w-72 text-center text-sm tabular-nums`}>
+        <AppText tone="secondary" style={tw`max-w-68 text-center text-sm tabular-nums`}>
           {message}
         </AppText>
       </View>

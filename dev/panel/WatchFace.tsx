@@ -15,7 +15,7 @@ export default function WatchFace({ watch }: WatchFaceProps): ReactNode {
   const { status, isRecording } = useStore(watch.store);
   const { label, color } = WATCH_STATUS_TEXT[isRecording && status === 'ready' ? 'recording' : status];
   return (
-    <View style={tw`mt-2 h-56 w-48 items-center justify-center gap-3.5 self-center rounded-[44px] bg-black`}>
+    <View style={tw`mx-auto mt-2 h-56 w-48 items-center justify-center gap-3.5 rounded-[44px] bg-black`}>
       <AppText role="status" aria-label="Watch status" style={tw`text-sm font-semibold text-${color}`}>
         {label}
       </AppText>

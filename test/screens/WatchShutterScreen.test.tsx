@@ -5,7 +5,7 @@ import { pressControl, renderApp } from '@/test/support/renderApp';
 it.each([
   ['connected', /tap the shutter on your watch/],
   ['unreachable', /keep it near this phone/],
-  ['notInstalled', /Now install Eyering on it/],
+  ['notInstalled', /Start at step 1/],
   ['noWatch', /Pair an Apple Watch or a Wear OS watch/],
 ])('says what to do next when the connection is %s', async (connection, expectedMessage) => {
   const { watchBridge } = await renderApp();
