@@ -65,7 +65,6 @@ export function createTrackingController(dependencies: Dependencies): TrackingCo
   let detectBirds: FrameDetector | null = null;
   let pendingInference: { isObsolete: boolean } | null = null;
   let answeredInferenceId = 0;
-  let consecutiveFailureCount = 0;
 
   function isActive(): boolean {
     return detectBirds !== null && store.getState().isEnabled && camera.store.getState().status === 'running';
