@@ -36,6 +36,7 @@ export function createZoneMonitor({ frames, tracking, focus }: ZoneMonitorDepend
   let target: MonitorTarget | null = null;
   let settling: Settling | null = null;
   let modelId = 0;
+  let hadForeground = false;
 
   function restartModel(): void {
     modelId += 1;
@@ -57,7 +58,9 @@ export function createZoneMonitor({ frames, tracking, focus }: ZoneMonitorDepend
     const usesDetection = isDetectionUsed(tracking.store.getState());
     const measurements = { timestampMs, motion, track: tracking.getTrack(), usesDetection };
     const observation = observeZone(measurements, THRESHOLDS_BY_SENSITIVITY[target.sensitivity]);
-    const hasMotion = observation.hasForeground;
+    // Foreground in a single frame is a glint or an insect, and is not worth an inference.
+    const hasMotion = observation.hasForeground && hadForeground;
+    hadForeground = observation.hasForeground;
     tracking.setWatchZone({ region: target.region, hasMotion, motionBounds: hasMotion ? motion.bounds : null });
     settling = updateSettling(settling, observation);
     if (settling.status === 'invalid') restartModel();
