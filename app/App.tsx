@@ -14,9 +14,9 @@ import ErrorBoundary from '@/components/ui/ErrorBoundary';
 import ToastHost from '@/components/ui/ToastHost';
 import tw from '@/components/ui/tw';
 import { RuntimeContext } from '@/hooks/useRuntime';
-import { createNotifier } from '@/lib/notices/notifier';
 import type { Services } from '@/lib/services/services';
-import { createRuntime, type Runtime } from '@/stores/createRuntime';
+import type { Runtime } from '@/stores/createRuntime';
+import { startRuntimeOnce } from '@/stores/startRuntimeOnce';
 
 import RootNavigator from './RootNavigator';
 
@@ -33,9 +33,8 @@ type AppProps = { services: Services };
 
 /** The entry point supplies `services` and a safe-area provider. */
 export default function App({ services }: AppProps): ReactNode {
-  const [notifier] = useState(createNotifier);
+  const { notifier, pendingRuntime } = startRuntimeOnce(services);
   const [queryClient] = useState(createQueryClient);
-  const [pendingRuntime] = useState(() => createRuntime(services, notifier));
   const [runtime, setRuntime] = useState<Runtime | null>(null);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isReady = runtime !== null && (areFontsLoaded || fontError !== null);

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/hooks/useRuntime';
+import { MAX_COMPENSATION_EV } from '@/lib/exposure/exposureController';
 import { formatCompensation } from '@/lib/format/cameraLabels';
 
 import SliderRow from './SliderRow';
@@ -12,12 +13,12 @@ export default function ExposureSlider(): ReactNode {
   return (
     <SliderRow
       label="Exposure"
-      startLabel="−2"
-      endLabel="+2"
+      startLabel={`−${MAX_COMPENSATION_EV}`}
+      endLabel={`+${MAX_COMPENSATION_EV}`}
       value={compensationEv}
       valueText={formatCompensation(compensationEv)}
-      minimum={-2}
-      maximum={2}
+      minimum={-MAX_COMPENSATION_EV}
+      maximum={MAX_COMPENSATION_EV}
       step={1 / 3}
       onChange={exposure.setCompensation}
     />

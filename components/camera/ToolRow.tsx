@@ -3,19 +3,16 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import tw from '@/components/ui/tw';
-import { useCameraScreenState } from '@/hooks/useCameraScreenState';
 import { useRuntime } from '@/hooks/useRuntime';
-import { formatCompensation } from '@/lib/format/cameraLabels';
 
 import CameraButton from './CameraButton';
 import DetectionButton from './DetectionButton';
+import ExposureButton from './ExposureButton';
 import ManualFocusButton from './ManualFocusButton';
 
 export default function ToolRow(): ReactNode {
-  const { cameraScreen, exposure, peaking } = useRuntime();
+  const { cameraScreen, peaking } = useRuntime();
   const isPeakingEnabled = useStore(peaking.store, (state) => state.isEnabled);
-  const compensationEv = useStore(exposure.store, (state) => state.compensationEv);
-  const isExposureOpen = useCameraScreenState((state) => state.openSlider === 'exposure');
 
   return (
     <View style={tw`flex-row justify-evenly`}>
@@ -28,13 +25,7 @@ export default function ToolRow(): ReactNode {
         isOn={isPeakingEnabled}
         onPress={() => peaking.setEnabled(!isPeakingEnabled)}
       />
-      <CameraButton
-        label="Exposure"
-        caption={compensationEv === 0 ? 'Exposure' : formatCompensation(compensationEv)}
-        face={{ icon: 'sunny' }}
-        isOn={isExposureOpen || compensationEv !== 0}
-        onPress={() => cameraScreen.setState({ openSlider: isExposureOpen ? null : 'exposure' })}
-      />
+      <ExposureButton />
       <CameraButton
         label="Blank screen"
         caption="Blank"

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressControl, renderApp } from '@/test/support/renderApp';
+import { advanceTime, pressControl, renderApp, renderWithServices } from '@/test/support/renderApp';
 import { getStoredCaptures } from '@/test/support/renderCaptures';
 
 beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
@@ -73,4 +73,17 @@ it('offers to try again after a render error', async () => {
   await pressControl('button', 'Try again');
 
   expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
+});
+
+it('takes one photo for a watch command after the app is mounted a second time', async () => {
+  const services = await renderApp();
+  screen.unmount();
+  await renderWithServices(services);
+  const sendMessage = jest.spyOn(services.watchBridge, 'sendMessage');
+
+  await act(async () => services.watchBridge.watch.sendCommand('shutter'));
+  await advanceTime(1000);
+
+  expect(getStoredCaptures(services)).toHaveLength(1);
+  expect(sendMessage).not.toHaveBeenCalledWith(expect.stringContaining('failure'));
 });

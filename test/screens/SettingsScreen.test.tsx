@@ -61,3 +61,11 @@ it('shows the licence of the detector model', async () => {
 
   expect(screen.getByText(/Apache License/)).toBeOnTheScreen();
 });
+
+it('says that the slowest shutter is not enforced on a lens without manual exposure', async () => {
+  await renderSettings({ capabilities: { sensorLimits: null } });
+
+  await pressControl('button', 'Slowest shutter, 1/250 s');
+
+  expect(screen.getByText(/sets the shutter itself/)).toBeOnTheScreen();
+});
