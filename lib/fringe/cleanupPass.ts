@@ -17,6 +17,8 @@ uniform float radius;
 const int PAIR_COUNT = 12;
 // Each pair is turned by half the golden angle and is closer than the one before.
 const float2x2 NEXT_PAIR = 0.91 * float2x2(0.362, 0.932, -0.932, 0.362);
+// One pair alone is not enough evidence for a full correction.
+const float MIN_WEIGHT_SUM = 1.5;
 const float MAX_CHANGE = 0.4;
 const float2 LUMA_WEIGHTS = float2(0.299, 0.114);
 
@@ -56,7 +58,10 @@ half4 main(float2 point) {
       weightSum += weight;
       offset = NEXT_PAIR * offset;
     }
-    float2 excess = hueWeight * clamp(excessSum / max(weightSum, 1.5), -MAX_CHANGE, MAX_CHANGE);
+    float2 excess = excessSum / max(weightSum, MIN_WEIGHT_SUM);
+    // Colour that the sides mostly share belongs to an object, whose saturation may vary.
+    float fringeWeight = smoothstep(0.25, 0.6, length(excess) / max(length(chroma), 0.001));
+    excess = hueWeight * fringeWeight * clamp(excess, -MAX_CHANGE, MAX_CHANGE);
     color.rb -= excess;
     // Restoring luma avoids a dark outline.
     color += dot(excess, LUMA_WEIGHTS);

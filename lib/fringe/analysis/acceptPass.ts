@@ -2,8 +2,8 @@ import type { TileScore } from './scoreFringes';
 
 /** A smaller gain is not visible, and does not justify encoding the photo a second time. */
 const MAX_ALIGNED_RESIDUAL_RATIO = 0.9;
-/** The clean-up removes up to about half this much from photos that have no fringes. */
-const MIN_TINT_REDUCTION = 1.2;
+/** The clean-up removes under a third of this from photos that have no fringes. */
+const MIN_TINT_REDUCTION = 0.8;
 /** A tile whose residual grows by this factor shows an artifact. */
 const ARTIFACT_RESIDUAL_RATIO = 1.5;
 const MAX_ARTIFACT_TILE_SHARE = 0.05;

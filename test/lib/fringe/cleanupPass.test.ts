@@ -42,6 +42,10 @@ it('keeps the edge of a purple object', async () => {
   expect(await cleanBand(WHITE, PURPLE, PURPLE)).toEqual(PURPLE);
 });
 
+it('keeps the more saturated rim of a purple object', async () => {
+  expect(await cleanBand(WHITE, [120, 45, 160], PURPLE)).toEqual([120, 45, 160]);
+});
+
 it('keeps a green stem against a white sky', async () => {
   expect(await cleanBand(WHITE, GREEN, WHITE)).toEqual(GREEN);
 });
