@@ -72,11 +72,28 @@ export function createCameraController(dependencies: Dependencies): CameraContro
     return { ...configuration, capabilities, zoom };
   }
 
+  /** Falls back to the wide lens when the failed start has shown that the saved lens cannot be locked. */
+  async function configureWorkingLens(): Promise<Partial<CameraState>> {
+    try {
+      return await pTimeout(configureSession(), { milliseconds: SESSION_TIMEOUT_MS });
+    } catch (error) {
+      const lens = resolveLens(store.getState().lenses);
+      if (lens === 'wide' || (await cameraSession.listLenses()).includes(lens)) throw error;
+    }
+    const session = await pTimeout(configureSession(), { milliseconds: SESSION_TIMEOUT_MS });
+    settings.updateSettings({ lens: resolveLens(store.getState().lenses) });
+    notifier.showNotice('warning', 'This phone cannot keep to that lens. Eyering is using the wide lens.');
+    return session;
+  }
+
   async function startSession(): Promise<void> {
     await finalizeSession();
     store.setState({ status: 'starting' });
     try {
-      const session = await pTimeout(configureSession(), { milliseconds: SESSION_TIMEOUT_MS });
+      const session = await configureWorkingLens();
+      if (session.capabilities?.canSwitchLens && !store.getState().capabilities?.canSwitchLens) {
+        notifier.showNotice('warning', 'This phone cannot lock its lens, and may switch to another by itself.');
+      }
       store.setState({ ...session, status: 'running' });
     } catch (error) {
       store.setState({ status: 'failed' });

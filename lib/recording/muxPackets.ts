@@ -15,6 +15,8 @@ export type MuxSource = {
   /** The timestamp that becomes time 0. */
   startUs: number;
   readPacket: () => Promise<MediaPacket | null>;
+  /** Called when the audio track ends before the video. */
+  onAudioLoss?: () => void;
 };
 
 type AudioTrack = { source: EncodedAudioPacketSource; format: AudioFormat; newestUs: number };
@@ -51,6 +53,7 @@ export async function muxPackets(output: Output, source: MuxSource): Promise<Cli
     if (audioTrack !== null && timeUs - audioTrack.newestUs > MAX_AUDIO_LAG_US) {
       audioTrack.source.close();
       audioTrack = null;
+      source.onAudioLoss?.();
     }
     const type = packet.kind === 'video-key' ? 'key' : 'delta';
     await videoSource.add(new EncodedPacket(packet.data, type, timeUs / 1e6, FRAME_DURATION_US / 1e6));

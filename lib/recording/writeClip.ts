@@ -15,6 +15,7 @@ export type ClipRequest = ClipTarget &
     /** Ends the clip before `lastUs` when it resolves. */
     stopped: Promise<unknown>;
     onFrame?: (timestampUs: number) => void;
+    onAudioLoss?: () => void;
   };
 
 /** Returns the timestamp of the buffered key frame that is nearest to `timestampUs`. */
@@ -26,7 +27,7 @@ export function findClipStartUs(stream: EncodedStream, timestampUs: number): num
 
 /** Streams the buffered packets from `startUs` to disk, and then the arriving ones up to `lastUs`. */
 export async function writeClip(storage: ClipStorage, request: ClipRequest): Promise<ClipInfo> {
-  const { stream, startUs, lastUs, mountRotation, onFrame } = request;
+  const { stream, startUs, lastUs, mountRotation, onFrame, onAudioLoss } = request;
   const { videoFormat, audioFormat } = stream;
   const reader = createPacketReader({ startUs, lastUs, hasAudio: audioFormat !== null });
   stream.ring.listAudioPackets().forEach(reader.addPacket);
@@ -42,7 +43,7 @@ export async function writeClip(storage: ClipStorage, request: ClipRequest): Pro
 
   try {
     return await withClipOutput(storage, request, (output) =>
-      muxPackets(output, { videoFormat, audioFormat, mountRotation, startUs, readPacket }),
+      muxPackets(output, { videoFormat, audioFormat, mountRotation, startUs, readPacket, onAudioLoss }),
     );
   } finally {
     removeListener();

@@ -1,3 +1,4 @@
+import type { CameraController } from '@/lib/camera/cameraController';
 import type { ClipStorage } from '@/lib/recording/clipOutput';
 import { getClipExtension } from '@/lib/recording/decoderConfig';
 import { defragmentClip } from '@/lib/recording/defragmentClip';
@@ -9,7 +10,10 @@ import { computePrerollSeconds, type ClipPlan } from '@/lib/shutter/capturePlan'
 import type { PrerollRequest } from './prerollRequest';
 import { getExposureFields, saveMedia, type PendingSave, type SaveContext } from './saveMedia';
 
-type Context = SaveContext & ClipStorage & { exposureControl: Pick<ExposureControl, 'getExposure'> };
+const AUDIO_LOSS_MESSAGE = 'The microphone is not available, so sound is missing from this clip.';
+
+type Context = SaveContext &
+  ClipStorage & { camera: Pick<CameraController, 'store'>; exposureControl: Pick<ExposureControl, 'getExposure'> };
 
 /** Records a clip that starts in the ring buffer. It is fragmented while open, so that a crash does not lose it. */
 export async function recordPrerollClip(
@@ -25,6 +29,10 @@ export async function recordPrerollClip(
   const file = context.writer.allocateFile(getClipExtension(stream.audioFormat), stream.getEpochMs(startUs));
   const exposureFields = getExposureFields(context.exposureControl.getExposure());
 
+  const reportAudioLoss = (): void => context.notifier.showNotice('warning', AUDIO_LOSS_MESSAGE);
+  const { output } = context.camera.store.getState();
+  if (output.profile === 'preroll' && output.isAudioEnabled && stream.audioFormat === null) reportAudioLoss();
+
   const written = writeClip(context, {
     path: file.path,
     isFragmented: true,
@@ -33,6 +41,7 @@ export async function recordPrerollClip(
     startUs,
     lastUs,
     stopped: stopSignal.stopped,
+    onAudioLoss: reportAudioLoss,
   });
   await Promise.allSettled([written]);
   if (stream.getTimestampUs(Date.now()) >= lastUs) stopSignal.requestStop('durationCap');
