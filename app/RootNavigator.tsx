@@ -21,7 +21,7 @@ import WatchShutterScreen from './WatchShutterScreen';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-// Android detaches the screen under an opaque one, and a detached preview loses the surface that Trap depends on.
+// Android detaches the screen under an opaque one, and a detached preview loses its surface.
 const PUSHED_SCREEN_OPTIONS: NativeStackNavigationOptions =
   Platform.OS === 'android' ? { presentation: 'transparentModal', animation: 'slide_from_right' } : {};
 

@@ -14,7 +14,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export default function TabNavigator(): ReactNode {
   return (
     <>
-      {/* The preview stays attached so that Trap keeps watching from the other tabs. */}
+      {/* On Android a detached preview loses its surface, and Trap keeps the camera running on the other tabs. */}
       <Tabs.Navigator
         detachInactiveScreens={false}
         screenOptions={{ headerShown: false }}
