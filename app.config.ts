@@ -40,8 +40,15 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    // PowerManager's thermal status requires Android 10.
-    ['expo-build-properties', { android: { minSdkVersion: 29 } }],
+    [
+      'expo-build-properties',
+      {
+        // PowerManager's thermal status requires Android 10.
+        android: { minSdkVersion: 29 },
+        // The iOS 27 SDK requires the scene lifecycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ['expo-splash-screen', { image: './assets/images/splash-icon.png', imageWidth: 128, backgroundColor: '#000000' }],
     [
       'expo-location',
@@ -65,6 +72,7 @@ const config: ExpoConfig = {
     './plugins/withInputDeviceChanges',
     './plugins/withoutDeviceTransfer',
     './plugins/withoutReleaseInternet',
+    './plugins/withoutRtlLayout',
     ...watchPlugins,
   ],
 };

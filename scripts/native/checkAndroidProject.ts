@@ -55,6 +55,7 @@ async function checkApplication(mainDirectory: string): Promise<void> {
   const application = getMainApplicationOrThrow(manifest);
   assert.equal(application.$['android:allowBackup'], 'false');
   assert.equal(application.$['android:dataExtractionRules'], '@xml/data_extraction_rules');
+  assert.equal(application.$['android:supportsRtl'], 'false');
   assert.match(getMainActivityOrThrow(manifest).$['android:configChanges'] ?? '', /keyboard.*navigation/);
 
   const rules = await XML.readXMLAsync({ path: path.join(mainDirectory, 'res/xml/data_extraction_rules.xml') });

@@ -18,9 +18,11 @@ const IOS_USAGE_KEYS = [
   'NSPhotoLibraryAddUsageDescription',
 ];
 
-function listUsageKeys(projectDirectory: string): string[] {
+function checkInfoPlist(projectDirectory: string): void {
   const infoPlist = readFileSync(IOSConfig.Paths.getInfoPlistPath(projectDirectory), 'utf8');
-  return [...infoPlist.matchAll(/<key>(\w+UsageDescription)<\/key>/g)].map(([, key]) => key).sort();
+  const usageKeys = [...infoPlist.matchAll(/<key>(\w+UsageDescription)<\/key>/g)].map(([, key]) => key);
+  assert.deepEqual(usageKeys.sort(), IOS_USAGE_KEYS);
+  assert.match(infoPlist, /<key>UIApplicationSceneManifest<\/key>/);
 }
 
 function listXcodeTargets(projectDirectory: string): string[] {
@@ -46,7 +48,7 @@ function checkPrebuild(watchFlag: string, expected: ExpectedTargets): Promise<vo
 
     assert.deepEqual(listXcodeTargets(projectDirectory), expected.xcodeTargets);
     assert.deepEqual(listGradleProjects(projectDirectory), expected.gradleProjects);
-    assert.deepEqual(listUsageKeys(projectDirectory), IOS_USAGE_KEYS);
+    checkInfoPlist(projectDirectory);
     await checkAndroidProject(path.join(projectDirectory, 'android'));
   });
 }
