@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
@@ -11,21 +11,28 @@ export type DeleteOption = { label: string; keys: CaptureKey[]; onConfirm?: () =
 
 type DeleteSheetProps = { isOpen: boolean; title: string; options: DeleteOption[]; onClose: () => void };
 
-/** Asks which of `options` to delete, and deletes it. */
+/** Asks which of `options` to delete. Deleting can unmount this component, so it starts once the sheet is hidden. */
 export default function DeleteSheet({ isOpen, title, options, onClose }: DeleteSheetProps): ReactNode {
   const { captures, freeSpace, notifier } = useRuntime();
+  const [confirmedOption, setConfirmedOption] = useState<DeleteOption | null>(null);
 
-  function confirmOption({ keys, onConfirm }: DeleteOption): void {
+  function confirmOption(option: DeleteOption): void {
+    setConfirmedOption(option);
+    onClose();
+  }
+
+  function deleteConfirmedOption(): void {
+    if (confirmedOption === null) return;
+    setConfirmedOption(null);
     captures
-      .deleteCaptures(keys)
+      .deleteCaptures(confirmedOption.keys)
       .then(freeSpace.refreshFreeSpace)
       .catch((error) => notifier.showError('Could not finish deleting. Try again, or restart Eyering.', error));
-    onClose();
-    onConfirm?.();
+    confirmedOption.onConfirm?.();
   }
 
   return (
-    <Sheet title={title} isOpen={isOpen} onClose={onClose}>
+    <Sheet title={title} isOpen={isOpen} onClose={onClose} onHidden={deleteConfirmedOption}>
       <AppText style={tw`px-1.5 pb-2 text-gray-600`}>
         This removes the files and records from Eyering, and cannot be undone. Any copies in your photo library remain.
       </AppText>

@@ -1,5 +1,5 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,30 +15,41 @@ type SheetProps = {
   isOpen: boolean;
   /** Called for every dismissal by the user: the Close button, a drag, the backdrop and Android's back button. */
   onClose: () => void;
+  /** Called after the opening animation, when a field can take focus without the keyboard displacing the sheet. */
+  onShown?: () => void;
+  /** Called after the closing animation. On iOS, a sheet that is unmounted before it closes stays on screen, frozen. */
+  onHidden?: () => void;
   /** Replaces the Close button, for example with a confirm button. */
   headerAction?: ReactNode;
   children: ReactNode;
 };
 
 /** The base of every sheet. It fits its content, scrolls when that is too tall, and mounts it only while shown. */
-export default function Sheet({ title, isOpen, onClose, headerAction, children }: SheetProps): ReactNode {
+export default function Sheet(props: SheetProps): ReactNode {
+  const { title, isOpen, onClose, onShown, onHidden, headerAction, children } = props;
   const sheetRef = useRef<TrueSheet>(null);
   const scrollViewRef = useRef<ScrollView>(null);
   const insets = useSafeAreaInsets();
   const screenHeight = useSafeAreaFrame().height;
   // Stays true during the closing animation.
   const [isPresented, setIsPresented] = useState(false);
+  const isVisible = isOpen || isPresented;
 
   useEffect(() => {
     if (isPresented && !isOpen) void sheetRef.current?.dismiss();
   }, [isOpen, isPresented]);
+
+  const reportHidden = useEffectEvent(() => onHidden?.());
+  useEffect(() => {
+    if (isVisible) return () => reportHidden();
+  }, [isVisible]);
 
   function handleDismissal(): void {
     setIsPresented(false);
     if (isOpen) onClose();
   }
 
-  if (!isOpen && !isPresented) return null;
+  if (!isVisible) return null;
 
   return (
     <AppearanceContext value="light">
@@ -53,6 +64,7 @@ export default function Sheet({ title, isOpen, onClose, headerAction, children }
         cornerRadius={28}
         grabber={false}
         onWillPresent={() => setIsPresented(true)}
+        onDidPresent={onShown}
         onDidDismiss={handleDismissal}
         header={
           <View style={tw`flex-row items-center gap-2 pb-1 pl-5.5 pr-3.5 pt-4`}>

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createScriptedImageProcessor } from '@/test/fakes/scriptedImageProcessor';
 import { createPendingPromise } from '@/test/support/createCapturesFixture';
@@ -134,7 +135,7 @@ describe('a clip', () => {
     expect(screen.getByRole('button', { name: 'Play clip' })).toBeVisible();
   });
 
-  it('pauses an armed Trap only while it plays', async () => {
+  async function playClipDuringTrap() {
     await renderCaptures([CLIP]);
     await pressAndWait('tab', 'Camera');
     await pressAndWait('radio', 'Trap');
@@ -142,13 +143,25 @@ describe('a clip', () => {
     await pressAndWait('button', 'Arm');
     await pressAndWait('tab', 'Captures');
     await pressAndWait('button', /, Clip$/);
-
     await pressAndWait('button', 'Play clip');
+  }
+
+  it('pauses an armed Trap only while it plays', async () => {
+    await playClipDuringTrap();
+
     expect(screen.getByRole('button', { name: /^Paused/ })).toBeVisible();
     act(() => screen.getByLabelText('Clip player').props.player.emit('playToEnd'));
     await waitForQueries();
 
     expect(screen.getByRole('button', { name: /^Watching/ })).toBeVisible();
+  });
+
+  it('has no full-screen button on Android while Trap is armed', async () => {
+    const platformName = jest.replaceProperty(Platform, 'OS', 'android');
+
+    await playClipDuringTrap().finally(() => platformName.restore());
+
+    expect(screen.getByLabelText('Clip player')).toHaveProp('fullscreenOptions', { enable: false });
   });
 
   it('says when it cannot be played', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import {
   getStoredCaptures,
@@ -21,6 +22,15 @@ it.each([
   await waitForQueries();
 
   expect(getStoredCaptures(services).map((capture) => capture.note)).toEqual(['Mésange 鳥', 'Mésange 鳥']);
+});
+
+it('focuses the field once the sheet is presented', async () => {
+  await renderCaptureDetail({});
+  await pressAndWait('button', 'Add a note');
+
+  fireEvent(screen.getByLabelText('Note text'), 'didPresent');
+
+  expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
 });
 
 it('says when the note reaches 2,000 characters', async () => {

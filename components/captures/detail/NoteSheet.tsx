@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
 
 import AppText from '@/components/ui/AppText';
@@ -19,6 +19,7 @@ type NoteSheetProps = {
 };
 
 export default function NoteSheet({ title, isOpen, note, onChange, onClose }: NoteSheetProps): ReactNode {
+  const inputRef = useRef<TextInput>(null);
   const isAtLimit = note.length >= MAX_NOTE_LENGTH;
   const counter = `${note.length.toLocaleString('en-GB')} of ${formatCount(MAX_NOTE_LENGTH, 'character')}`;
   return (
@@ -26,11 +27,12 @@ export default function NoteSheet({ title, isOpen, note, onChange, onClose }: No
       title={title}
       isOpen={isOpen}
       onClose={onClose}
+      onShown={() => inputRef.current?.focus()}
       headerAction={<IconButton label="Save note" icon="checkmark" variant="primary" onPress={onClose} />}
     >
       <TextInput
+        ref={inputRef}
         aria-label="Note text"
-        autoFocus
         multiline
         maxLength={MAX_NOTE_LENGTH}
         value={note}
