@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import CaptureDetails from '@/components/captures/detail/CaptureDetails';
@@ -21,6 +21,9 @@ export default function CaptureDetailScreen({ navigation, route }: CaptureDetail
   const [isFullScreen, setIsFullScreen] = useState(false);
   // After one frame of a burst is deleted, the next one is shown.
   const entry = entries.find(({ key }) => key >= captureKey) ?? entries.at(-1);
+
+  // From iOS 26 the swipe back starts anywhere on the screen, so it would take over the panning of a zoomed photo.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isFullScreen }), [navigation, isFullScreen]);
 
   if (entry === undefined) {
     return (

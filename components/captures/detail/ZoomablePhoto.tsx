@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType, type SwipeDirection } from 'react-native-zoom-toolkit';
 
 import tw from '@/components/ui/tw';
@@ -29,9 +30,15 @@ export default function ZoomablePhoto({ view, zoomRef }: ZoomablePhotoProps): Re
     if (adjacentEntry) view.selectEntry(adjacentEntry.key);
   }
 
+  /** The library calls `onSwipe` on the UI thread. */
+  function handleSwipe(direction: SwipeDirection): void {
+    'worklet';
+    scheduleOnRN(selectAdjacentEntry, direction);
+  }
+
   return (
     <View style={tw`absolute inset-0`} onLayout={(event) => setContainerSize(event.nativeEvent.layout)}>
-      <ResumableZoom ref={zoomRef} extendGestures maxScale={MAX_SCALE} onSwipe={selectAdjacentEntry}>
+      <ResumableZoom ref={zoomRef} extendGestures maxScale={MAX_SCALE} onSwipe={handleSwipe}>
         <Image
           accessibilityLabel="Full-screen photo"
           source={fileSystem.getUri(getDisplayedPath(view))}
