@@ -52,7 +52,8 @@ export default function CircleEditor({ circle, isDashed, previewSize, onChange }
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // `role="slider"` does not set the adjustable trait on iOS.
+        accessibilityRole="adjustable"
         aria-label="Eyepiece ring"
         aria-valuetext={describeCircle(circle)}
         accessibilityActions={Object.entries(ACTIONS).map(([name, { label }]) => ({ name, label }))}

@@ -12,7 +12,8 @@ export default function Touchable({ style, ...pressableProps }: TouchableProps):
       role="button"
       {...pressableProps}
       style={({ pressed }) => [
-        tw`min-h-12 min-w-12 justify-center`,
+        // A radius gives the Android view a background. Without one, the preview's tap gesture takes touches through it.
+        tw`min-h-12 min-w-12 justify-center rounded-none`,
         style,
         pressed && tw`opacity-60`,
         pressableProps.disabled && tw`opacity-40`,
