@@ -21,6 +21,11 @@ function measureHeapBytes({ keyValueStore, fileSystem, photoLibrary }) {
   return process.memoryUsage().heapUsed;
 }
 
+/** A function of its own, so that the parsed records are garbage when the heap is measured. */
+function countCaptures({ readCaptures }) {
+  return readCaptures().length;
+}
+
 async function playMotion({ emitMotion }, hasMotion, durationMs) {
   for (let offsetMs = 0; offsetMs < durationMs; offsetMs += FRAME_INTERVAL_MS) emitMotion(hasMotion, offsetMs);
   await jest.advanceTimersByTimeAsync(VISIT_DURATION_MS);
@@ -43,10 +48,10 @@ describe('an 8-hour watch with 500 visits', () => {
   beforeAll(async () => {
     const fixture = await createTrapFixture({ settings: { detectionDefault: false } });
     await playVisits(fixture, 100);
-    photoCount = fixture.readCaptures().length;
+    photoCount = countCaptures(fixture);
     const initialHeapBytes = measureHeapBytes(fixture);
     await playVisits(fixture, VISIT_COUNT - 100);
-    photoCount += fixture.readCaptures().length;
+    photoCount += countCaptures(fixture);
     sessions = fixture.readSessions();
     heapGrowthBytes = measureHeapBytes(fixture) - initialHeapBytes;
   });

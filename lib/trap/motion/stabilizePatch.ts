@@ -2,7 +2,7 @@ import type { Point } from '@/lib/geometry/rect';
 
 import { CLIPPED_VALUE, type BackgroundModel } from './backgroundModel';
 import { createShiftedReader } from './estimateShift';
-import { CELL_COUNT, GRID_SIZE, type StabilizedPatch } from './zoneGrid';
+import { GRID_SIZE, type StabilizedPatch } from './zoneGrid';
 
 const GAIN_SAMPLE_STRIDE = 7;
 const MIN_UNCLIPPED_SAMPLE_COUNT = 8;
