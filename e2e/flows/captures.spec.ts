@@ -46,3 +46,15 @@ test('the Original toggle keeps the position of a double-tap zoom', async ({ pag
   await expect(photo).not.toHaveAttribute('src', correctedUri);
   expect(await photo.boundingBox()).toEqual(zoomedBox);
 });
+
+test('a confirmed deletion removes the photo once its sheet has closed', async ({ page }) => {
+  await openApp(page, { settings: { fringeCorrection: false } });
+  await getButton(page, 'Take photo').click();
+  await openTab(page, 'Captures');
+  await page.getByRole('button', { name: /, Photo$/ }).click();
+
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Delete photo').click();
+
+  await expect(page.getByText(/No captures yet/)).toBeVisible();
+});
