@@ -19,6 +19,7 @@ import type { Runtime } from '@/stores/createRuntime';
 import { startRuntimeOnce } from '@/stores/startRuntimeOnce';
 
 import RootNavigator from './RootNavigator';
+import StartFailureScreen from './StartFailureScreen';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 
@@ -36,11 +37,15 @@ export default function App({ services }: AppProps): ReactNode {
   const { notifier, pendingRuntime } = startRuntimeOnce(services);
   const [queryClient] = useState(createQueryClient);
   const [runtime, setRuntime] = useState<Runtime | null>(null);
+  const [hasStartFailed, setHasStartFailed] = useState(false);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const isReady = runtime !== null && (areFontsLoaded || fontError !== null);
+  const isReady = (runtime !== null || hasStartFailed) && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void pendingRuntime.then(setRuntime);
+    pendingRuntime.then(setRuntime, (error) => {
+      console.warn('createRuntime failed', error);
+      setHasStartFailed(true);
+    });
   }, [pendingRuntime]);
 
   useEffect(() => {
@@ -51,7 +56,8 @@ export default function App({ services }: AppProps): ReactNode {
     <GestureHandlerRootView style={tw`flex-1 bg-black`}>
       <QueryClientProvider client={queryClient}>
         <TrueSheetProvider>
-          {isReady && (
+          {isReady && !runtime && <StartFailureScreen />}
+          {isReady && runtime && (
             <RuntimeContext value={runtime}>
               <ErrorBoundary>
                 <RootNavigator />

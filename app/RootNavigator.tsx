@@ -33,7 +33,8 @@ export default function RootNavigator(): ReactNode {
 
   return (
     <NavigationContainer documentTitle={{ enabled: false }}>
-      <View aria-hidden={isBlank} style={tw`flex-1`}>
+      {/* A flattened view would become a native one with aria-hidden, which detaches the preview. */}
+      <View collapsable={false} aria-hidden={isBlank} style={tw`flex-1`}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {firstRunCompleted ? (
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -24,7 +24,7 @@ export function createCameraScreenStore(appLifecycle: AppLifecycle): CameraScree
     isTrapPanelCollapsed: false,
     isBlank: false,
   }));
-  // On iOS the lowered brightness of the blank screen would otherwise apply to other apps.
+  // The user returns to the camera, not to a black screen.
   appLifecycle.addForegroundListener((isForeground) => {
     if (!isForeground) store.setState({ isBlank: false });
   });

@@ -45,8 +45,9 @@ export default function BlankScreen(): ReactNode {
         accessible
         role="button"
         aria-label={`${status.text}. Show the camera`}
-        accessibilityActions={[{ name: 'activate' }]}
+        accessibilityActions={[{ name: 'activate', label: 'Show the camera' }]}
         onAccessibilityAction={showCamera}
+        onAccessibilityTap={showCamera}
         style={tw`absolute inset-0 items-center justify-center gap-2 bg-black`}
       >
         <StatusBar hidden />

@@ -1,7 +1,7 @@
 import type { AddListener } from '@/lib/events/emitter';
 
 export type AppLifecycle = {
-  /** A system dialog or the notification shade over the app still counts as foreground. */
+  /** A system dialog or share sheet over the app counts as foreground on iOS, and as background on Android. */
   isForeground: () => boolean;
   addForegroundListener: AddListener<boolean>;
 };

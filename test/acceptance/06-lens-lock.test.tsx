@@ -10,7 +10,7 @@ it('keeps the tele lens while the user zooms from 1x to 5x', async () => {
 
   await pressControl('switch', 'Zoom 1×');
   for (const zoom of [2, 3, 4, 5]) {
-    fireEvent(screen.getByLabelText('Zoom'), 'valueChange', zoom);
+    fireEvent(screen.getByLabelText('Zoom'), 'change', zoom);
     await advanceTime();
   }
   await pressControl('button', 'Take photo');

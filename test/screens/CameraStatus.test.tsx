@@ -87,3 +87,13 @@ it('takes one photo for a watch command after the app is mounted a second time',
   expect(getStoredCaptures(services)).toHaveLength(1);
   expect(sendMessage).not.toHaveBeenCalledWith(expect.stringContaining('failure'));
 });
+
+it('shows a message when a native call throws during start-up', async () => {
+  const getThermalState = () => {
+    throw new Error('native module is missing');
+  };
+
+  await renderApp({ deviceHealth: { getThermalState } });
+
+  expect(screen.getByText('Eyering could not start')).toBeOnTheScreen();
+});

@@ -5,6 +5,8 @@ const loadCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
 module.exports = class SkiaEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
+    // Skia and mediabunny must agree on this symbol, which Node 20 does not define in a new context.
+    this.global.Symbol.dispose ??= Symbol.dispose;
     this.global.CanvasKit = await loadCanvasKit({});
   }
 };
