@@ -2,10 +2,10 @@ import { writeFileSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
+import { createMemoryFileSystem } from '@/dev/fakes/memoryFileSystem';
 import { probeClip } from '@/e2e/support/ffmpeg';
 import { recoverClip } from '@/lib/recording/recoverClip';
 import { AAC_FORMAT, PCM_FORMAT } from '@/test/fakes/encodedPackets';
-import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 import { truncateInFrame, writeTestClip } from '@/test/support/writeTestClip';
 
 // The browser encodes Opus, so the phones' audio formats are checked on test packets.

@@ -1,7 +1,7 @@
 import { Asset } from 'expo-media-library';
 
+import { createMemoryFileSystem } from '@/dev/fakes/memoryFileSystem';
 import { createDevicePhotoLibrary } from '@/device/media/photoLibrary';
-import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 
 // Only the call that add-only access permits exists, so a read or album call would throw.
 jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn(async () => undefined) } }));

@@ -1,7 +1,7 @@
 import { shareAsync } from 'expo-sharing';
 
+import { createMemoryFileSystem } from '@/dev/fakes/memoryFileSystem';
 import { createDeviceShareSheet } from '@/device/media/shareSheet';
-import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 

@@ -1,7 +1,7 @@
 import { createVideoPlayer } from 'expo-video';
 
+import { createMemoryFileSystem } from '@/dev/fakes/memoryFileSystem';
 import { createDeviceVideoFrameExtractor } from '@/device/media/videoFrameExtractor';
-import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 
 const mockReleasedNames = [];
 

@@ -8,14 +8,14 @@ import { createFakePermissions } from '@/dev/fakes/fakePermissions';
 import { createFakePhotoLibrary } from '@/dev/fakes/fakePhotoLibrary';
 import { createFakeRemoteKeys } from '@/dev/fakes/fakeRemoteKeys';
 import { createFakeWatchBridge } from '@/dev/fakes/fakeWatchBridge';
+import { createMemoryFileSystem } from '@/dev/fakes/memoryFileSystem';
+import { createMemoryKeyValueStore } from '@/dev/fakes/memoryKeyValueStore';
 import { encodeRecord } from '@/lib/storage/recordCodec';
 
 import { createFakeCamera } from './fakeCamera';
 import { createFakeEncoding } from './fakeEncoding';
 import { createFakeShareSheet } from './fakeShareSheet';
 import { createFakeThumbnailGenerator } from './fakeThumbnailGenerator';
-import { createMemoryFileSystem } from './memoryFileSystem';
-import { createMemoryKeyValueStore } from './memoryKeyValueStore';
 import { createScriptedDetector } from './scriptedDetector';
 import { createScriptedImageProcessor } from './scriptedImageProcessor';
 

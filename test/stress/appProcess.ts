@@ -1,8 +1,8 @@
+import { createMemoryFileSystem } from '@/dev/fakes/memoryFileSystem';
+import { createMemoryKeyValueStore } from '@/dev/fakes/memoryKeyValueStore';
 import { createNotifier } from '@/lib/notices/notifier';
 import { createRuntime } from '@/stores/createRuntime';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
-import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
-import { createMemoryKeyValueStore } from '@/test/fakes/memoryKeyValueStore';
 
 const WRITE_METHODS = [
   'setItem',

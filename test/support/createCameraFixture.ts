@@ -1,5 +1,7 @@
 import { createFakeAppLifecycle } from '@/dev/fakes/fakeAppLifecycle';
 import { createFakePermissions } from '@/dev/fakes/fakePermissions';
+import { createMemoryFileSystem } from '@/dev/fakes/memoryFileSystem';
+import { createMemoryKeyValueStore } from '@/dev/fakes/memoryKeyValueStore';
 import { createCameraController } from '@/lib/camera/cameraController';
 import { waitForState } from '@/lib/events/store';
 import { createFramePipeline } from '@/lib/frames/framePipeline';
@@ -7,8 +9,6 @@ import { createNotifier } from '@/lib/notices/notifier';
 import { createPermissionsController } from '@/lib/permissions/permissionsController';
 import { createSettingsController } from '@/lib/settings/settingsController';
 import { createFakeCamera } from '@/test/fakes/fakeCamera';
-import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
-import { createMemoryKeyValueStore } from '@/test/fakes/memoryKeyValueStore';
 
 /** A running `CameraController` on fakes. The result has the keys that other controllers take as dependencies. */
 export async function createCameraFixture({ settings: initialSettings = {}, ...cameraOptions } = {}) {

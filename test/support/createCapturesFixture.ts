@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
+
 import { createStore } from 'zustand/vanilla';
 
 import { createFakeLocationProvider } from '@/dev/fakes/fakeLocationProvider';
 import { createFakePhotoLibrary } from '@/dev/fakes/fakePhotoLibrary';
+import { createMemoryFileSystem } from '@/dev/fakes/memoryFileSystem';
+import { createMemoryKeyValueStore } from '@/dev/fakes/memoryKeyValueStore';
 import { createCapturesController } from '@/lib/captures/capturesController';
 import { createExportController } from '@/lib/export/exportController';
 import { createNotifier } from '@/lib/notices/notifier';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 import { createFakeShareSheet } from '@/test/fakes/fakeShareSheet';
 import { createFakeThumbnailGenerator } from '@/test/fakes/fakeThumbnailGenerator';
-import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
-import { createMemoryKeyValueStore } from '@/test/fakes/memoryKeyValueStore';
 
 /** The captures and export controllers on fakes. Fringe correction is off unless `imageProcessor` is given. */
 export function createCapturesFixture(options = {}) {

@@ -1,8 +1,8 @@
-import { installFakePhone } from '@/test/fakes/phone/installFakePhone';
 
+import { createMemoryFileSystem } from '@/dev/fakes/memoryFileSystem';
 import { createDeviceCamera } from '@/device/camera/createDeviceCamera';
-import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 import { FRAME_INTERVAL_MS } from '@/test/fakes/phone/fakeNativeSession';
+import { installFakePhone } from '@/test/fakes/phone/installFakePhone';
 
 export const PLATFORMS = ['ios', 'android'];
 export const PHOTO_OUTPUT = { profile: 'photo' };

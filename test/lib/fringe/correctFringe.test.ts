@@ -1,5 +1,5 @@
+import { createMemoryFileSystem } from '@/dev/fakes/memoryFileSystem';
 import { correctFringe } from '@/lib/fringe/correctFringe';
-import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 import { createScriptedImageProcessor } from '@/test/fakes/scriptedImageProcessor';
 import { encodeWithCameraExif } from '@/test/support/jpegFixtures';
 

@@ -1,6 +1,6 @@
+import { createMemoryFileSystem } from '@/dev/fakes/memoryFileSystem';
 import { recoverClip } from '@/lib/recording/recoverClip';
 import { AAC_FORMAT, PCM_FORMAT } from '@/test/fakes/encodedPackets';
-import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 import { createRange, readClipPackets } from '@/test/support/readClipPackets';
 import { truncateInFrame, writeTestClip } from '@/test/support/writeTestClip';
 

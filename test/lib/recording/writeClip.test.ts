@@ -1,6 +1,6 @@
 import { createFakeAppLifecycle } from '@/dev/fakes/fakeAppLifecycle';
+import { createMemoryFileSystem } from '@/dev/fakes/memoryFileSystem';
 import { PCM_FORMAT } from '@/test/fakes/encodedPackets';
-import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 import { createRange, readClipPackets } from '@/test/support/readClipPackets';
 import { writeTestClip } from '@/test/support/writeTestClip';
 

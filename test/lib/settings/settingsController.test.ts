@@ -1,6 +1,6 @@
+import { createMemoryKeyValueStore } from '@/dev/fakes/memoryKeyValueStore';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 import { createSettingsController } from '@/lib/settings/settingsController';
-import { createMemoryKeyValueStore } from '@/test/fakes/memoryKeyValueStore';
 
 function createFixture(storedValues = {}) {
   const keyValueStore = createMemoryKeyValueStore(new Map(Object.entries(storedValues)));
