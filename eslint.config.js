@@ -36,6 +36,8 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
+    // An absolute path, because dev/ has a package.json but no node_modules of its own.
+    settings: { 'import/external-module-folders': [`${__dirname}/node_modules`], 'import/internal-regex': '^@/' },
     rules: {
       'import/order': [
         'error',
