@@ -1,4 +1,4 @@
-import { installFakePhone } from '@/test/fakes/phone/installFakePhone';
+import '@/test/fakes/phone/mockCameraPackages';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File } from 'expo-file-system';
@@ -9,6 +9,7 @@ import { getRectCenter } from '@/lib/geometry/rect';
 import { createNotifier } from '@/lib/notices/notifier';
 import { createSettingsController } from '@/lib/settings/settingsController';
 import { PHOTO_JPEG } from '@/test/fakes/phone/fakeCaptureOutputs';
+import { installFakePhone } from '@/test/fakes/phone/installFakePhone';
 import { advanceTime, pressControl, renderWithServices } from '@/test/support/renderApp';
 
 jest.mock('react-native-fast-tflite', () => jest.requireActual('@/test/fakes/phone/fakeTflite'));

@@ -1,3 +1,5 @@
+import '@/test/fakes/phone/mockCameraPackages';
+
 import {
   advanceFrames,
   createDeviceCameraFixture,

@@ -1,3 +1,5 @@
+import '@/test/fakes/phone/mockCameraPackages';
+
 import { PHOTO_JPEG } from '@/test/fakes/phone/fakeCaptureOutputs';
 import { advanceFrames, createRunningDeviceCamera, VIDEO_OUTPUT } from '@/test/support/createDeviceCameraFixture';
 

@@ -1,3 +1,5 @@
+import '@/test/fakes/phone/mockCameraPackages';
+
 import { createStore } from 'zustand/vanilla';
 
 import { INITIAL_CAMERA_STATE } from '@/lib/camera/cameraState';

@@ -1,3 +1,5 @@
+import '@/test/fakes/phone/mockCameraPackages';
+
 import { createIosDevice } from '@/test/fakes/phone/fakeCameraDevices';
 import { createRunningDeviceCamera, VIDEO_OUTPUT } from '@/test/support/createDeviceCameraFixture';
 

@@ -1,3 +1,5 @@
+import '@/test/fakes/phone/mockCameraPackages';
+
 import { createAndroidDevice, createIosDevice, DEFAULT_DEVICES } from '@/test/fakes/phone/fakeCameraDevices';
 import {
   createDeviceCameraFixture,

@@ -1,3 +1,5 @@
+import '@/test/fakes/phone/mockCameraPackages';
+
 import { createRunningDeviceCamera, PHOTO_OUTPUT, PREROLL_OUTPUT } from '@/test/support/createDeviceCameraFixture';
 
 const SLEEP_DURATION_US = 3_600_000_000;

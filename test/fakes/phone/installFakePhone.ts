@@ -7,26 +7,6 @@ import { createFakeCaptureOutputs } from './fakeCaptureOutputs';
 import { sampleNearestPixels } from './fakeFrames';
 import { createFakeNativeSession } from './fakeNativeSession';
 
-// Import this module before anything from device/, so that these mocks are registered first.
-jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
-jest.mock('react-native-vision-camera', () => ({
-  VisionCamera: {},
-  NativePreviewView: 'NativePreviewView',
-  CommonResolutions: { HIGHEST_4_3: { width: 30_000, height: 40_000 } },
-  CommonDynamicRanges: { ANY_SDR: { bitDepth: 'sdr-8-bit', colorSpace: 'srgb', colorRange: 'full' } },
-}));
-jest.mock('react-native-vision-camera-worklets', () => ({ createWorkletRuntimeForThread: () => ({}) }));
-jest.mock('react-native-worklets', () => ({
-  ...jest.requireActual('react-native-worklets'),
-  createWorkletRuntime: () => ({}),
-  // On a phone each read returns a new copy.
-  createSynchronizable: (value) => ({
-    getBlocking: () => structuredClone(value),
-    setBlocking: (nextValue) => (value = nextValue),
-  }),
-  scheduleOnRuntime: (_runtime, worklet, ...workletArguments) => worklet(...workletArguments),
-}));
-
 function createFakeCameraControls(devices) {
   const cameraControls = {
     previewOutput: { name: 'preview' },
@@ -65,7 +45,7 @@ function createFakeFrameOutput(options) {
   return output;
 }
 
-/** Puts a new phone behind VisionCamera and the app's Nitro modules, and returns its native objects. */
+/** Implements the mocks of mockCameraPackages.ts with a new fake phone, and returns its native objects. */
 export function installFakePhone(os, options) {
   const { writeFile, devices = DEFAULT_DEVICES[os], frameOrientation = 'left', supportsPinning = true } = options;
   const listedDevices = devices.filter((device) => device.isListed !== false);
