@@ -2,12 +2,14 @@ import { AppState } from 'react-native';
 
 import type { AppLifecycle } from '@/lib/services/appLifecycle';
 
+import { createUnsubscribe } from './createUnsubscribe';
+
 export const appLifecycle: AppLifecycle = {
   isForeground: () => AppState.currentState !== 'background',
-  addForegroundListener(listener) {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'inactive') listener(appState === 'active');
-    });
-    return () => subscription.remove();
-  },
+  addForegroundListener: (listener) =>
+    createUnsubscribe(
+      AppState.addEventListener('change', (appState) => {
+        if (appState !== 'inactive') listener(appState === 'active');
+      }),
+    ),
 };

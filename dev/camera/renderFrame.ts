@@ -55,18 +55,10 @@ function applyExposure(
     (channel) => ((linearGain * whiteBalanceGains[channel]) / DAYLIGHT_GAINS[channel]) ** (1 / GAMMA),
   );
   // `multiply` applies gains below 1. `color-dodge` divides by (1 - level), which applies gains above 1.
-  if (Math.min(...gains) < 1)
-    fillCanvas(
-      context,
-      'multiply',
-      gains.map((gain) => Math.min(gain, 1)),
-    );
-  if (Math.max(...gains) > 1)
-    fillCanvas(
-      context,
-      'color-dodge',
-      gains.map((gain) => 1 - 1 / Math.max(gain, 1)),
-    );
+  const multiplyLevels = gains.map((gain) => Math.min(gain, 1));
+  const dodgeLevels = gains.map((gain) => 1 - 1 / Math.max(gain, 1));
+  if (Math.min(...gains) < 1) fillCanvas(context, 'multiply', multiplyLevels);
+  if (Math.max(...gains) > 1) fillCanvas(context, 'color-dodge', dodgeLevels);
 }
 
 function drawVignette(context: CanvasRenderingContext2D, circleBounds: Rect): void {

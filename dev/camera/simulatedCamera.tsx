@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { FAKE_CAPABILITIES } from '@/dev/fakes/fakeCapabilities';
 import { createEmitter } from '@/lib/events/emitter';
 import { subscribeToValue, waitForState } from '@/lib/events/store';
 import {
@@ -23,15 +24,8 @@ import { createSimulatedStillCamera } from './simulatedStillCamera';
 const PHOTO_FRAME_SIZE = { width: 720, height: 960 };
 const VIDEO_FRAME_SIZE = { width: 576, height: 1024 };
 const FRAME_INTERVAL_MS = 33;
-/** A real camera has its own thread, so a slow machine drops frames rather than blocking the interface. */
+/** A real camera has its own thread. This one shares the UI thread, so it lowers its frame rate to leave idle time. */
 const MIN_IDLE_MS = 12;
-
-const CAPABILITIES: Omit<CameraCapabilities, 'frameSize'> = {
-  maxZoom: 8,
-  supportsManualFocus: true,
-  sensorLimits: { minIso: 50, maxIso: 3200, minShutterS: 1 / 16000, maxShutterS: 1 / 4 },
-  whiteBalanceControl: 'gains',
-};
 
 export const CAMERA_CONDITIONS = ['working', 'unresponsive', 'interrupted', 'failed'] as const;
 type CameraCondition = (typeof CAMERA_CONDITIONS)[number];
@@ -73,20 +67,23 @@ export function createSimulatedCamera(fileSystem: FileSystem, scene: Scene): Sim
   async function startSession(requestedConfiguration: CameraConfiguration): Promise<CameraCapabilities> {
     await stopSession();
     const { condition } = await waitForState(store, (state) => state.condition !== 'unresponsive');
-    if (condition !== 'working') throw new Error(`the simulated camera's condition is ${condition}`);
+    if (condition !== 'working') {
+      throw new Error(`The simulated camera's condition must be working, received ${condition}`);
+    }
     configuration = requestedConfiguration;
     const frameSize = configuration.output.profile === 'photo' ? PHOTO_FRAME_SIZE : VIDEO_FRAME_SIZE;
     Object.assign(canvas, frameSize);
     Object.assign(optics, { lens: configuration.lens, zoom: 1 });
     frameTimer = window.setTimeout(produceFrame, FRAME_INTERVAL_MS, performance.now());
-    return { ...CAPABILITIES, frameSize };
+    return { ...FAKE_CAPABILITIES, frameSize };
   }
 
   store.subscribe(({ condition }) => {
     if (condition === 'working') cameraEvents.emitEvent({ type: 'resumed' });
     if (condition === 'interrupted') cameraEvents.emitEvent({ type: 'interrupted', reason: 'other' });
-    if (condition === 'failed')
+    if (condition === 'failed') {
       cameraEvents.emitEvent({ type: 'failed', error: new Error('simulated camera failure') });
+    }
   });
 
   function CameraPreview(): ReactNode {

@@ -37,7 +37,7 @@ type Dependencies = {
   notifier: Notifier;
 };
 
-/** Keeps the camera session in line with the leases, the permission, the saved lens and the requested output. */
+/** Reconciles the camera session with the leases, the permission, the saved lens and the requested output. */
 export function createCameraController(dependencies: Dependencies): CameraController {
   const { cameraSession, appLifecycle, settings, permissions, notifier } = dependencies;
   const store = createStore<CameraState>(() => INITIAL_CAMERA_STATE);
@@ -134,8 +134,9 @@ export function createCameraController(dependencies: Dependencies): CameraContro
     cameraSession.setZoom(zoom).catch((error) => {
       // A request is also rejected when a newer zoom or a reconfiguration supersedes it.
       const current = store.getState();
-      if (current.status === 'running' && current.zoom === zoom)
+      if (current.status === 'running' && current.zoom === zoom) {
         notifier.showError('The camera could not zoom.', error);
+      }
     });
   }
 

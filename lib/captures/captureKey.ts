@@ -14,11 +14,16 @@ export type MediaExtension = 'jpg' | 'mp4' | 'mov';
 const EPOCH_LENGTH = 13;
 const DAY_LENGTH = 10;
 const SHORT_ID_LENGTH = 8;
+const TRAP_TAG_PREFIX = '_trap-';
 const CAPTURE_KEY_PATTERN = /_\d\d\.(jpg|mp4|mov)$/;
 
 /** The substring that the keys of one Trap session have in common. */
 export function getTrapTag(trapSessionId: string): string {
-  return `_trap-${trapSessionId.slice(-SHORT_ID_LENGTH)}`;
+  return TRAP_TAG_PREFIX + trapSessionId.slice(-SHORT_ID_LENGTH);
+}
+
+export function hasTrapTag(key: GroupKey | CaptureKey): boolean {
+  return key.includes(TRAP_TAG_PREFIX);
 }
 
 export function createGroupKey(epochMs: number, uuid: string, trapSessionId: string | null): GroupKey {
@@ -31,7 +36,7 @@ export function createCaptureKey(groupKey: GroupKey, frameNumber: number, extens
   return `${groupKey}_${String(frameNumber).padStart(2, '0')}.${extension}`;
 }
 
-/** Tells an original from the thumbnails and corrected copies beside it in the media directory. */
+/** Distinguishes an original from the thumbnails and corrected copies beside it in the media directory. */
 export function isCaptureKey(fileName: string): boolean {
   return CAPTURE_KEY_PATTERN.test(fileName);
 }

@@ -5,7 +5,7 @@ import { CLIP_RESOLUTIONS, CLIP_SIZES } from '@/lib/services/cameraSession';
 
 import type { Capture } from './capture';
 
-export const KIND_LABELS: Record<Capture['kind'], string> = { photo: 'Photo', clip: 'Clip' };
+const KIND_LABELS: Record<Capture['kind'], string> = { photo: 'Photo', clip: 'Clip' };
 
 /** An offset within this of the press is the press frame. */
 const PRESS_FRAME_TOLERANCE_MS = 50;

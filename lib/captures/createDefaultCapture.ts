@@ -2,7 +2,7 @@ import { formatLocalTimestamp } from '@/lib/format/timestamp';
 import { NO_LOCATION } from '@/lib/location/requestLocation';
 
 import type { Capture } from './capture';
-import { getKeyEpochMs, type CaptureKey } from './captureKey';
+import { getKeyEpochMs, hasTrapTag, type CaptureKey } from './captureKey';
 
 /** A record that holds only what `key` states. */
 export function createDefaultCapture(key: CaptureKey, id: string): Capture {
@@ -10,7 +10,7 @@ export function createDefaultCapture(key: CaptureKey, id: string): Capture {
     id,
     createdAt: formatLocalTimestamp(getKeyEpochMs(key)),
     kind: key.endsWith('.jpg') ? 'photo' : 'clip',
-    source: key.includes('_trap-') ? 'trap' : 'manual',
+    source: hasTrapTag(key) ? 'trap' : 'manual',
     mediaPath: key,
     originalPath: null,
     correctionState: 'off',

@@ -36,7 +36,7 @@ export async function readGroup({ repository, fileSystem }: Dependencies, groupK
   );
 }
 
-/** The middle frame stands for a burst: the bird may be arriving in the first frame and gone in the last. */
+/** The middle frame represents a burst: the bird may be arriving in the first frame and gone in the last. */
 export function getCoverEntry(entries: CaptureEntry[]): CaptureEntry | undefined {
   return entries[Math.floor(entries.length / 2)];
 }

@@ -46,8 +46,9 @@ export function computeExposureError(
   previous: SceneContrast,
   compensationEv: number,
 ): { errorEv: number; contrast: SceneContrast } {
-  if (brightness.mean >= CLIPPED_BRIGHTNESS)
+  if (brightness.mean >= CLIPPED_BRIGHTNESS) {
     return { errorEv: CLIPPED_MEAN_ERROR_EV + compensationEv, contrast: previous };
+  }
 
   const mean = estimateUnclippedMean(brightness, previous.meanToShadowRatio, compensationEv);
   const protectionEv = computeProtectionEv(previous.protectionEv, { ...brightness, mean }, compensationEv);

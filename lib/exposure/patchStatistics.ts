@@ -25,7 +25,7 @@ export type PixelSpan = { start: number; end: number };
 /** In linear light, where 1 is the clipping point. `shadow` and `highlight` use each pixel's brightest colour channel. */
 export type Brightness = { mean: number; shadow: number; highlight: number; clippedRatio: number };
 
-/** The mean cast of the pixels that could be grey, and their share of the well-exposed pixels. */
+/** The mean cast of the pixels that could be grey, and their fraction of the well-exposed pixels. */
 export type Neutrals = { cast: ColorShift; areaRatio: number };
 
 function averageDarkestPixels(histogram: Uint16Array, pixelCount: number): number {

@@ -8,7 +8,7 @@ export const NO_COLOR_SHIFT: ColorShift = { blueEv: 0, greenEv: 0 };
 const LOOP_GAIN = 0.3;
 const MIN_STEP_EV = 0.01;
 
-/** A cast is removed in full only when this share of the view shows it. A small grey area may be a coloured object. */
+/** A cast is fully removed only when this fraction of the view shows it. A small grey area may be a coloured object. */
 const FULL_CONFIDENCE_AREA_RATIO = 0.7;
 
 /** Moves `correction` one step towards removing the cast. Returns the same object once it has settled. */

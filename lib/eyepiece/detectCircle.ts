@@ -1,3 +1,4 @@
+import { computeCentroid } from '@/lib/geometry/centroid';
 import type { Circle } from '@/lib/geometry/circle';
 import { containsPoint, type Point } from '@/lib/geometry/rect';
 
@@ -12,14 +13,14 @@ const GRID_STEP_PX = 4;
 const MAX_VIGNETTE_LEVEL = 48;
 const MIN_CONTRAST_LEVELS = 10;
 
-/** Shares of the contrast above black. The lowest separates dark foliage from the vignette; the others, flare. */
+/** Fractions of the contrast above black. The lowest separates dark foliage from the vignette; the others, flare. */
 const THRESHOLD_RATIOS = [0.02, 0.1, 0.3];
 const MIN_THRESHOLD_LEVELS = 3;
 
 const MIN_INLIER_COUNT = 14;
-/** The share of the rim inside the frame that must show as an edge. */
+/** The fraction of the rim inside the frame that must show as an edge. */
 const MIN_RIM_SUPPORT = 0.5;
-/** The share of the area outside the circle that must be dark. The rest allows for light leaking past the adapter. */
+/** The fraction of the area outside the circle that must be dark. The rest allows for light leaks at the adapter. */
 const MIN_DARK_SURROUND_RATIO = 0.85;
 /** With less of the frame dark than this, a view without a circle has no vignette. */
 const MAX_OPEN_VIEW_DARK_RATIO = 0.25;
@@ -44,13 +45,6 @@ function sampleGrid({ luma, size }: CircleSearchImage): Sample[] {
     for (let x = 1; x < size.width; x += GRID_STEP_PX) samples.push({ x, y, level: luma[y * size.width + x] });
   }
   return samples;
-}
-
-function computeCentroid(points: Point[]): Point {
-  return {
-    x: points.reduce((sum, point) => sum + point.x, 0) / points.length,
-    y: points.reduce((sum, point) => sum + point.y, 0) / points.length,
-  };
 }
 
 function computeDarkRatio(samples: Sample[], threshold: number): number {

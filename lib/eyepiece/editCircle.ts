@@ -4,7 +4,7 @@ import { clampValue } from '@/lib/geometry/scalar';
 
 export const MIN_RADIUS = 0.15;
 const MAX_RADIUS = 1.1;
-const HANDLE_REACH_PT = 32;
+const HANDLE_HIT_RADIUS_PT = 32;
 
 export const HANDLE_DIRECTIONS: Point[] = [
   { x: 0, y: -1 },
@@ -42,7 +42,7 @@ export function findHandle(ring: Circle, point: Point): Point | null {
   'worklet';
   for (const direction of HANDLE_DIRECTIONS) {
     const distance = Math.hypot(ring.cx + direction.x * ring.r - point.x, ring.cy + direction.y * ring.r - point.y);
-    if (distance <= HANDLE_REACH_PT) return direction;
+    if (distance <= HANDLE_HIT_RADIUS_PT) return direction;
   }
   return null;
 }

@@ -1,9 +1,10 @@
+import { computeCentroid } from '@/lib/geometry/centroid';
 import type { Point } from '@/lib/geometry/rect';
 
 const HYPOTHESIS_COUNT = 36;
 const INLIER_TOLERANCE_PX = 1.5;
 
-/** Index spacings of the three points of a hypothesis, as shares of the list: a whole rim, a half and a third. */
+/** Index spacings of the three points of a hypothesis, as fractions of the list: a whole rim, a half and a third. */
 const SPACING_RATIOS = [1 / 3, 1 / 5, 1 / 8];
 
 export type PixelCircle = Point & { radius: number };
@@ -11,12 +12,11 @@ export type CircleFit = { circle: PixelCircle; inlierCount: number };
 
 /** Algebraic least-squares fit. Collinear points give a non-finite circle, which has no inliers. */
 function fitLeastSquares(points: Point[]): PixelCircle {
-  const meanX = points.reduce((sum, point) => sum + point.x, 0) / points.length;
-  const meanY = points.reduce((sum, point) => sum + point.y, 0) / points.length;
+  const centroid = computeCentroid(points);
   const sums = { xx: 0, xy: 0, yy: 0, xNorm: 0, yNorm: 0 };
   for (const point of points) {
-    const x = point.x - meanX;
-    const y = point.y - meanY;
+    const x = point.x - centroid.x;
+    const y = point.y - centroid.y;
     sums.xx += x * x;
     sums.xy += x * y;
     sums.yy += y * y;
@@ -26,7 +26,11 @@ function fitLeastSquares(points: Point[]): PixelCircle {
   const divisor = 2 * (sums.xx * sums.yy - sums.xy * sums.xy);
   const x = (sums.xNorm * sums.yy - sums.yNorm * sums.xy) / divisor;
   const y = (sums.yNorm * sums.xx - sums.xNorm * sums.xy) / divisor;
-  return { x: meanX + x, y: meanY + y, radius: Math.sqrt(x * x + y * y + (sums.xx + sums.yy) / points.length) };
+  return {
+    x: centroid.x + x,
+    y: centroid.y + y,
+    radius: Math.sqrt(x * x + y * y + (sums.xx + sums.yy) / points.length),
+  };
 }
 
 function selectInliers(points: Point[], { x, y, radius }: PixelCircle): Point[] {

@@ -11,7 +11,7 @@ const CONFIRMATION_COUNT = 3;
 /** The search continues for this long after it stores a circle, in case the adapter is still being aligned. */
 const ALIGNMENT_PERIOD_MS = 60_000;
 
-/** As a share of the radius. */
+/** As a fraction of the radius. */
 const MATCH_TOLERANCE_RATIO = 0.04;
 
 /** The search that runs on the first use of a lens. Circles are in sensor space and times on the frame clock. */

@@ -53,8 +53,8 @@ function listUniforms({ red, blue }: Aberration, blurRadiusPx: number, detailGai
 /** Moves red and blue onto green. */
 export function createAlignmentPass(aberration: Aberration, photoSize: Size): ShaderPass {
   'worklet';
-  const reachPx = computeMaxDisplacementPx(aberration, photoSize) + DETAIL_BLUR_RADIUS_PX;
-  return { sksl: ALIGNMENT_SKSL, uniforms: listUniforms(aberration, DETAIL_BLUR_RADIUS_PX, 1), reachPx };
+  const sampleRadiusPx = computeMaxDisplacementPx(aberration, photoSize) + DETAIL_BLUR_RADIUS_PX;
+  return { sksl: ALIGNMENT_SKSL, uniforms: listUniforms(aberration, DETAIL_BLUR_RADIUS_PX, 1), sampleRadiusPx };
 }
 
 /** As `createAlignmentPass`, but outputs only the base, in which the three channels are equally sharp. */

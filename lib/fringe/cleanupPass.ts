@@ -29,9 +29,9 @@ float2 getChroma(float3 color) {
 // Returns 1 from violet to magenta and for pure green, and 0 for red, yellow, leaf green, cyan and sky blue.
 float weighFringeHue(float2 chroma) {
   float sum = chroma.x + chroma.y;
-  float redShare = chroma.x * sign(sum) / max(abs(sum), 0.001);
-  float minRedShare = sum > 0 ? -0.05 : 0.25;
-  return smoothstep(minRedShare, minRedShare + 0.15, redShare) * (1 - smoothstep(0.6, 0.72, redShare));
+  float redRatio = chroma.x * sign(sum) / max(abs(sum), 0.001);
+  float minRedRatio = sum > 0 ? -0.05 : 0.25;
+  return smoothstep(minRedRatio, minRedRatio + 0.15, redRatio) * (1 - smoothstep(0.6, 0.72, redRatio));
 }
 
 // Returns 1 across an edge between a highlight and a much darker area.
@@ -73,5 +73,5 @@ half4 main(float2 point) {
 export function createCleanupPass(photoSize: Size): ShaderPass {
   'worklet';
   const radiusPx = Math.max(MIN_RADIUS_PX, RADIUS_PER_LONG_SIDE * Math.max(photoSize.width, photoSize.height));
-  return { sksl: CLEANUP_SKSL, uniforms: [radiusPx], reachPx: radiusPx };
+  return { sksl: CLEANUP_SKSL, uniforms: [radiusPx], sampleRadiusPx: radiusPx };
 }

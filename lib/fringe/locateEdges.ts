@@ -17,7 +17,7 @@ const UNBOUNDED_CIRCLE: Circle = { cx: 0.5, cy: 0.5, r: 1000 };
 function decodeCircleSearchImage(skia: SkiaApi, previewBytes: Uint8Array): CircleSearchImage {
   'worklet';
   const { pixels, size } = decodeRgbaImage(skia, previewBytes);
-  // Green stands in for luma.
+  // Green approximates luma.
   return { luma: new Uint8Array(computeArea(size)).map((_, index) => pixels[4 * index + 1]), size };
 }
 

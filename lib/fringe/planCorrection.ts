@@ -13,8 +13,8 @@ import type { ShaderPass } from './skia/shaderPass';
 const MIN_EDGE_POINT_COUNT = 18;
 /** Every third edge point is withheld from the fit and used for scoring. */
 const VALIDATION_INTERVAL = 3;
-/** A fit that displaces a channel by more than this share of the long side does not describe a lens. */
-const MAX_REACH_PER_LONG_SIDE = 0.015;
+/** A fit that displaces a channel by more than this fraction of the long side does not describe a lens. */
+const MAX_DISPLACEMENT_RATIO = 0.015;
 
 /** Returns the passes that improve `photo`, in order. None means that the photo stays unchanged. */
 export function planCorrection(skia: SkiaApi, photo: SkImage, edgePoints: Point[]): ShaderPass[] {
@@ -25,7 +25,7 @@ export function planCorrection(skia: SkiaApi, photo: SkImage, edgePoints: Point[
 
   const bounds = getBounds(photo);
   const alignmentPass = createAlignmentPass(estimateAberration(skia, photo, fitPoints), bounds);
-  const isFitPlausible = alignmentPass.reachPx <= MAX_REACH_PER_LONG_SIDE * Math.max(bounds.width, bounds.height);
+  const isFitPlausible = alignmentPass.sampleRadiusPx <= MAX_DISPLACEMENT_RATIO * Math.max(bounds.width, bounds.height);
   const originalScores = scoreFringes(skia, photo, [], validationPoints);
   const alignedScores = scoreFringes(skia, photo, [alignmentPass], validationPoints);
   const isAligned = isFitPlausible && isAlignmentAccepted(originalScores, alignedScores);

@@ -15,7 +15,7 @@ import type { SkiaHost } from './skia/skiaHost';
 /** With its margin, a tile stays within 2048 px, the smallest texture limit of OpenGL ES 3. */
 const MAX_TILE_SIDE_PX = 1024;
 
-/** Splits evenly, so that no tile is a sliver. */
+/** Splits evenly, so that no tile is only a few pixels wide. */
 function splitLength(totalLength: number): { start: number; length: number }[] {
   const partCount = Math.ceil(totalLength / MAX_TILE_SIDE_PX);
   const getStart = (index: number): number => Math.round((index * totalLength) / partCount);

@@ -3,7 +3,7 @@ import { createCenteredRect, type Point, type Rect, type Size } from './rect';
 /** `cx` and `cy` are normalized to the frame; `r` is a fraction of the frame's short side. */
 export type Circle = { cx: number; cy: number; r: number };
 
-/** Contains the corners of a 16:9 frame, so it stands for a view with no vignette. */
+/** Contains the corners of a 16:9 frame, so it represents a view with no vignette. */
 export const WHOLE_FRAME_CIRCLE: Circle = { cx: 0.5, cy: 0.5, r: 1.1 };
 
 /** Returns the circle's bounding square as a normalized rect, which may extend past the frame. */

@@ -1,4 +1,4 @@
-import { createCenteredRect, denormalizeRect, type Point, type Rect, type Size } from './rect';
+import { createCenteredRect, type Rect, type Size } from './rect';
 
 /** Returns the rect, in view points, of a frame that is scaled to cover the view. It may extend past the view. */
 export function computeCoverRect(frameSize: Size, viewSize: Size): Rect {
@@ -7,13 +7,4 @@ export function computeCoverRect(frameSize: Size, viewSize: Size): Rect {
     { x: viewSize.width / 2, y: viewSize.height / 2 },
     { width: frameSize.width * scale, height: frameSize.height * scale },
   );
-}
-
-/** `frameRect` is the rect that the whole frame occupies, in view points. */
-export function mapFramePointToView(point: Point, frameRect: Rect): Point {
-  return { x: frameRect.x + point.x * frameRect.width, y: frameRect.y + point.y * frameRect.height };
-}
-
-export function mapFrameRectToView(rect: Rect, frameRect: Rect): Rect {
-  return { ...denormalizeRect(rect, frameRect), ...mapFramePointToView(rect, frameRect) };
 }

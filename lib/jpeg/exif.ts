@@ -15,7 +15,7 @@ export const DIRECTORY_ENTRY_LENGTH = 12;
 /** A longer value is stored outside its directory entry, which then holds the value's offset. */
 export const MAX_INLINE_VALUE_LENGTH = 4;
 
-export const FIELD_TYPES = { ascii: 2, short: 3, long: 4, rational: 5 };
+const FIELD_TYPES = { ascii: 2, short: 3, long: 4, rational: 5 };
 
 export const IMAGE_TAGS = { width: 0x100, height: 0x101, orientation: 0x112, dateTime: 0x132, photoOffset: 0x8769 };
 

@@ -1,6 +1,6 @@
 import type { PeakingImage } from './samplePeakingImage';
 
-/** Edges beyond this share of the radius belong to the rim of the eyepiece. */
+/** Edges beyond this fraction of the radius belong to the rim of the eyepiece. */
 const PEAKED_RADIUS_RATIO = 0.94;
 
 /** An edge must exceed both of these. Noise passes 4.5 standard deviations in about one pixel in a million. */
@@ -18,7 +18,7 @@ uniform float radius;
 uniform float minGradient;
 uniform float4 color;
 
-const float CONTRAST_REACH = 3.5;
+const float CONTRAST_RADIUS = 3.5;
 const float MIN_SHARPNESS = 0.5;
 
 float sampleLuma(float2 position) {
@@ -35,9 +35,9 @@ half4 main(float2 position) {
   float magnitude = length(gradient);
   if (magnitude < minGradient) return half4(0);
 
-  float2 reach = gradient / magnitude * CONTRAST_REACH;
-  float brightest = max(sampleLuma(position + reach), sampleLuma(position + reach / 2));
-  float darkest = min(sampleLuma(position - reach), sampleLuma(position - reach / 2));
+  float2 offset = gradient / magnitude * CONTRAST_RADIUS;
+  float brightest = max(sampleLuma(position + offset), sampleLuma(position + offset / 2));
+  float darkest = min(sampleLuma(position - offset), sampleLuma(position - offset / 2));
   float sharpness = magnitude / max(brightest - darkest, magnitude);
 
   float opacity = smoothstep(1, 1.25, magnitude / minGradient) * smoothstep(1, 1.15, sharpness / MIN_SHARPNESS);

@@ -8,7 +8,7 @@ export const FRAME_DURATION_US = 1e6 / FRAME_RATE;
 /** Audio that trails the video by more than this counts as lost, for example to a phone call. */
 export const MAX_AUDIO_LAG_US = 1_000_000;
 
-/** A range ends when the encoder has been silent for this long, so that a stalled one leaves no clip open. */
+/** A range ends when the encoder has emitted nothing for this long, so that a stalled one leaves no clip open. */
 const PACKET_TIMEOUT_MS = 10_000;
 
 /** `startUs` is the timestamp of a key frame, and `lastUs` the latest timestamp of a frame to include. */

@@ -46,7 +46,7 @@ export function createPacketStream(getPrerollSeconds: () => number): PacketStrea
 
   function addPacket(packet: MediaPacket): void {
     const track = packet.kind === 'audio' ? 'audio' : 'video';
-    // The muxer rejects a whole clip for one timestamp that goes back.
+    // The muxer rejects a whole clip for one non-monotonic timestamp.
     if (packet.timestampUs <= newestUs[track]) return;
     newestUs[track] = packet.timestampUs;
     if (track === 'video') {

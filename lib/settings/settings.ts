@@ -3,11 +3,10 @@ import { z } from 'zod';
 import { CLIP_RESOLUTIONS, LENSES } from '@/lib/services/cameraSession';
 
 export const PREROLL_SECONDS_OPTIONS = [0, 2, 5, 10] as const;
-export const SLOWEST_SHUTTER_OPTIONS_S = [2000, 1000, 500, 250, 125, 60, 30, 15].map((denominator) => 1 / denominator);
 
 export const PRECISION_OFF = 0;
 export const PRECISION_EXACT = -1;
-export const PRECISION_OPTIONS_M = [PRECISION_OFF, PRECISION_EXACT, 50, 200, 1000, 5000] as const;
+const PRECISION_OPTIONS_M = [PRECISION_OFF, PRECISION_EXACT, 50, 200, 1000, 5000] as const;
 
 const circleSchema = z.object({ cx: z.number(), cy: z.number(), r: z.number().positive() });
 

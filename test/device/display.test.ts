@@ -44,7 +44,7 @@ describe('on iOS', () => {
     expect(getBrightnessValues()).toEqual([0.01, 0.7, 0.01]);
   });
 
-  it('leaves the brightness alone once it is restored', async () => {
+  it('does not change the brightness once it is restored', async () => {
     const display = await createDimmedDisplay('ios');
     await display.setDimmed(false);
 

@@ -1,11 +1,12 @@
 import { createCanvas } from '@napi-rs/canvas';
 
+import { FAKE_CAPABILITIES } from '@/dev/fakes/fakeCapabilities';
 import { createEmitter } from '@/lib/events/emitter';
 import { analyzeFrame, createAnalysisState } from '@/lib/frames/analyzeFrame';
 import { EMPTY_ANALYSIS_REQUEST } from '@/lib/frames/framePipeline';
 
 export const SENSOR_SIZE = { width: 3024, height: 4032 };
-export const SENSOR_LIMITS = { minIso: 50, maxIso: 3200, minShutterS: 1 / 16000, maxShutterS: 1 / 4 };
+export const SENSOR_LIMITS = FAKE_CAPABILITIES.sensorLimits;
 export const PHOTO_FRAME_SIZE = { width: 1080, height: 1440 };
 export const VIDEO_FRAME_SIZE = { width: 1080, height: 1920 };
 
@@ -37,14 +38,7 @@ export function createFakeCamera({ fileSystem, lenses = ['ultra', 'wide', 'tele'
         sessionEnds.emitEvent();
         state.configuration = configuration;
         state.frameSize = configuration.output.profile === 'photo' ? PHOTO_FRAME_SIZE : VIDEO_FRAME_SIZE;
-        return {
-          frameSize: state.frameSize,
-          maxZoom: 8,
-          supportsManualFocus: true,
-          sensorLimits: SENSOR_LIMITS,
-          whiteBalanceControl: 'gains',
-          ...capabilities,
-        };
+        return { ...FAKE_CAPABILITIES, frameSize: state.frameSize, ...capabilities };
       }),
       stopSession: jest.fn(async () => {
         sessionEnds.emitEvent();

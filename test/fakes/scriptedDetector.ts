@@ -2,7 +2,7 @@ import { computeArea, FULL_FRAME, intersectRects } from '@/lib/geometry/rect';
 import { mapFrameRectToRegion } from '@/lib/geometry/rectTransforms';
 import { rotateRect } from '@/lib/geometry/rotation';
 
-/** The share of a bird that must be inside the crop for it to be detected. */
+/** The fraction of a bird that must be inside the crop for it to be detected. */
 const MIN_VISIBLE_FRACTION = 0.5;
 
 function detectInCrop(birds, { region, rotation }) {

@@ -34,8 +34,9 @@ describe('createReplay', () => {
     });
 
     const records = [];
-    for (const timestampMs of [0, 20, 40, 60])
+    for (const timestampMs of [0, 20, 40, 60]) {
       records.push(await replayFrame(renderScene({ birds: [bird] }, timestampMs)));
+    }
 
     expect(records.map(({ box }) => box && box.x)).toEqual([null, null, null, expect.closeTo(0.75, 1)]);
   });

@@ -6,7 +6,7 @@ const MAX_ALIGNED_RESIDUAL_RATIO = 0.9;
 const MIN_TINT_REDUCTION = 0.8;
 /** A tile whose residual grows by this factor shows an artifact. */
 const ARTIFACT_RESIDUAL_RATIO = 1.5;
-const MAX_ARTIFACT_TILE_SHARE = 0.05;
+const MAX_ARTIFACT_TILE_FRACTION = 0.05;
 
 /** `residualRatio` is the geometric mean over the tiles, so that no single edge decides. */
 type ScoreChange = { residualRatio: number; tintReduction: number; hasArtifacts: boolean };
@@ -19,7 +19,7 @@ function compareScores(before: TileScore[], after: TileScore[]): ScoreChange {
   return {
     residualRatio: Math.exp(ratios.reduce((sum, ratio) => sum + Math.log(ratio), 0) / tileCount),
     tintReduction: before.reduce((sum, score, index) => sum + score.tint - after[index].tint, 0) / tileCount,
-    hasArtifacts: artifactTileCount > MAX_ARTIFACT_TILE_SHARE * tileCount,
+    hasArtifacts: artifactTileCount > MAX_ARTIFACT_TILE_FRACTION * tileCount,
   };
 }
 

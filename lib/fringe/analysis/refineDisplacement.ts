@@ -1,4 +1,5 @@
 import type { ChannelDisplacement } from '@/lib/fringe/aberration';
+import { computeCentroid } from '@/lib/geometry/centroid';
 import type { Point } from '@/lib/geometry/rect';
 
 import { NOISE_VARIANCE, type ChannelMeasurement } from './measureTile';
@@ -35,16 +36,15 @@ export function refineDisplacement(
   spacingPx: number,
 ): ChannelDisplacement {
   'worklet';
-  const meanX = centers.reduce((sum, center) => sum + center.x, 0) / centers.length;
-  const meanY = centers.reduce((sum, center) => sum + center.y, 0) / centers.length;
-  const spreadPx = Math.max(...centers.map((center) => Math.hypot(center.x - meanX, center.y - meanY)));
+  const centroid = computeCentroid(centers);
+  const spreadPx = Math.max(...centers.map((center) => Math.hypot(center.x - centroid.x, center.y - centroid.y)));
 
   // Normal equations for the step at a tile: (x + s * u, y + s * v), where (u, v) is its normalized position.
   const sums = { xx: DAMPING, yy: DAMPING, ss: DAMPING, xy: 0, xs: 0, ys: 0, x: 0, y: 0, s: 0 };
   measurements.forEach(({ residualVariance, xx, xy, yy, x, y }, index) => {
     const weight = 1 / (residualVariance + NOISE_VARIANCE);
-    const u = (centers[index].x - meanX) / spreadPx;
-    const v = (centers[index].y - meanY) / spreadPx;
+    const u = (centers[index].x - centroid.x) / spreadPx;
+    const v = (centers[index].y - centroid.y) / spreadPx;
     sums.xx += weight * xx;
     sums.xy += weight * xy;
     sums.yy += weight * yy;
@@ -66,8 +66,8 @@ export function refineDisplacement(
   return {
     scale: displacement.scale + scaleStep,
     offset: {
-      x: displacement.offset.x + stepX * spacingPx - scaleStep * meanX,
-      y: displacement.offset.y + stepY * spacingPx - scaleStep * meanY,
+      x: displacement.offset.x + stepX * spacingPx - scaleStep * centroid.x,
+      y: displacement.offset.y + stepY * spacingPx - scaleStep * centroid.y,
     },
   };
 }

@@ -14,7 +14,7 @@ const MIN_UNCHANGED_SAMPLE_COUNT = 24;
 /** Returns the part of the input that `passes` read to render `tile`. */
 function getInputRegion(tile: Rect, passes: ShaderPass[]): Rect {
   'worklet';
-  const margin = passes.reduce((sum, pass) => sum + Math.ceil(pass.reachPx) + 1, 0);
+  const margin = passes.reduce((sum, pass) => sum + Math.ceil(pass.sampleRadiusPx) + 1, 0);
   return { x: tile.x - margin, y: tile.y - margin, width: tile.width + 2 * margin, height: tile.height + 2 * margin };
 }
 

@@ -106,7 +106,7 @@ describe('startRecording', () => {
     await expect(recording.stopRecording()).resolves.toBeUndefined();
   });
 
-  it('resolves a stop that the end of the recorder overtakes', async () => {
+  it('resolves a stop that races with the end of the recorder', async () => {
     const { recording, recorder } = await startRecording();
     recorder.stopRecording.mockImplementation(async () => {
       recorder.onFinished();

@@ -62,7 +62,7 @@ describe('on Android', () => {
     expect([controller.device.id, phone.cameraControls.physicalCameraId]).toEqual(['tele', undefined]);
   });
 
-  it('does not take a macro camera for the wide lens', async () => {
+  it('does not select a macro camera as the wide lens', async () => {
     const devices = [...DEFAULT_DEVICES.android, createAndroidDevice('macro', { focalLengthMm: 2, sensorWidthMm: 3 })];
 
     const { phone } = await createRunningDeviceCamera('android', { devices });

@@ -42,8 +42,9 @@ export function sampleNearestPixels({ width, height, yPlane }, region, outputSiz
       const cropPoint = mapToCrop((x + 0.5) / outputSize.width, (y + 0.5) / outputSize.height);
       const column = ((region.x + cropPoint.x * region.width) * width) | 0;
       const row = ((region.y + cropPoint.y * region.height) * height) | 0;
-      for (let channel = 0; channel < channelCount; channel++)
+      for (let channel = 0; channel < channelCount; channel++) {
         output[outputIndex++] = luma[row * yPlane.rowStride + column];
+      }
     }
   }
   return output;

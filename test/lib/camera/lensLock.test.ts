@@ -14,7 +14,7 @@ function failToLockTele(cameraSession) {
   });
 }
 
-it('changes to the wide lens, and says so, when the selected lens cannot be locked', async () => {
+it('falls back to the wide lens, with a notice, when the selected lens cannot be locked', async () => {
   const { camera, cameraSession, notices } = await createCameraFixture();
   failToLockTele(cameraSession);
 

@@ -45,7 +45,7 @@ it('keeps the source clip of a burst out of the burst', async () => {
   expect(await readAllCaptures(fixture)).toMatchObject([{ burstId: null }, { burstId: expect.any(String) }]);
 });
 
-it('keeps two presses of the same millisecond apart', async () => {
+it('gives two presses of the same millisecond distinct group keys', async () => {
   const fixture = createCapturesFixture();
 
   await storeCapture(fixture, { pressedAtMs: PRESS_MS });

@@ -14,10 +14,10 @@ async function readEntries({ captures }) {
   return (await Promise.all(groupKeys.map(captures.readGroup))).flat();
 }
 
-/** Every row is whole and fully processed, and nothing else is stored. */
+/** Every entry is intact and fully processed, and nothing else is stored. */
 function expectConsistentStorage({ fileSystem, keyValueStore }, entries) {
-  const wholeEntry = { isRecordReadable: true, hasMediaFile: true, hasThumbnail: true };
-  for (const entry of entries) expect(entry).toMatchObject(wholeEntry);
+  const intactEntry = { isRecordReadable: true, hasMediaFile: true, hasThumbnail: true };
+  for (const entry of entries) expect(entry).toMatchObject(intactEntry);
   expect(keyValueStore.values.size).toBe(entries.length);
   expect(fileSystem.files.size).toBe(entries.length * 2);
 }
@@ -72,7 +72,7 @@ describe.each(FAULT_TYPES)('a fault of type %s at each operation in turn', (faul
     }
   });
 
-  it('leaves each capture whole or gone during a deletion, and gone once acknowledged', async () => {
+  it('leaves each capture intact or deleted during a deletion, and deleted once acknowledged', async () => {
     const outcomes = await runWithEachFault(faultType, ({ captures }, { keys }) => captures.deleteCaptures(keys));
 
     expect(outcomes.length).toBeGreaterThan(8);

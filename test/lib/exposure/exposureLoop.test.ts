@@ -105,8 +105,8 @@ it('keeps a white bird on dark water bright but unclipped', async () => {
 });
 
 it('lets a small glint clip', async () => {
-  const inside = (x, y) => (isInsideCircle({ cx: 0.5, cy: 0.5, r: 0.015 }, x, y) ? [20, 20, 20] : GREY);
-  const { sensor } = await createOpticsFixture({ scene: createEyepieceScene({ inside }) });
+  const getColor = (x, y) => (isInsideCircle({ cx: 0.5, cy: 0.5, r: 0.015 }, x, y) ? [20, 20, 20] : GREY);
+  const { sensor } = await createOpticsFixture({ scene: createEyepieceScene({ inside: getColor }) });
 
   expect(computeWorstErrorEv(sensor.runFrames(60))).toBeLessThan(0.1);
 });

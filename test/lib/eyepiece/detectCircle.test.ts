@@ -46,12 +46,12 @@ it.each([
 });
 
 it('places the circle in the middle of a soft rim', () => {
-  const scene = (x, y) => {
+  const getColor = (x, y) => {
     const distance = Math.hypot(x - 0.5, ((y - 0.5) * 4) / 3);
     return decodeColor(scaleColor([160, 160, 160], 1 / (1 + Math.exp((distance - 0.4) / 0.015))));
   };
 
-  expectCircle(detectSceneCircle(scene), { cx: 0.5, cy: 0.5, r: 0.4 });
+  expectCircle(detectSceneCircle(getColor), { cx: 0.5, cy: 0.5, r: 0.4 });
 });
 
 it.each([

@@ -61,7 +61,7 @@ describe('on the first use of a lens', () => {
     expect(getStoredCircles(fixture)).toEqual({ wide: MISALIGNED_CIRCLE, tele: matchCircle(EYEPIECE_CIRCLE) });
   });
 
-  it('says once that there is no vignette, and uses the whole frame', async () => {
+  it('reports once that there is no vignette, and uses the whole frame', async () => {
     const { sensor, notices, eyepiece } = await createOpticsFixture({
       eyepieceCircle: {},
       scene: createTexturedScene(),
@@ -73,7 +73,7 @@ describe('on the first use of a lens', () => {
     expect(eyepiece.store.getState().circle).toEqual(WHOLE_FRAME_CIRCLE);
   });
 
-  it('stores and says nothing while frames are black', async () => {
+  it('stores no circle and shows no notice while frames are black', async () => {
     const fixture = await createOpticsFixture({ eyepieceCircle: {}, scene: () => BLACK });
 
     fixture.sensor.runFrames(120);
@@ -170,7 +170,7 @@ describe('findCircle', () => {
     expect(getStoredCircles(fixture)).toEqual({ wide: EYEPIECE_CIRCLE });
   });
 
-  it('keeps the circle, and says why, when the view is black', async () => {
+  it('keeps the circle, and shows a notice, when the view is black', async () => {
     const fixture = await createOpticsFixture({ scene: () => BLACK });
 
     findCircle(fixture);

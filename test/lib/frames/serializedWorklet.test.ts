@@ -26,11 +26,11 @@ function createFullRequest(frameIndex) {
 }
 
 /** Returns the analysis of the last of six frames in which a bird arrives and is tracked. */
-async function analyzeArrival(analyze, state) {
+async function analyzeArrival(runAnalysis, state) {
   const renderScene = await loadBundledScene({ width: 270, height: 360 });
   const analyses = [0, 1, 2, 3, 4, 5].map((frameIndex) => {
     const birds = frameIndex >= ARRIVAL_FRAME_INDEX ? [BIRD] : [];
-    return analyze(renderScene({ birds, circle: CIRCLE }, frameIndex * 100), createFullRequest(frameIndex), state);
+    return runAnalysis(renderScene({ birds, circle: CIRCLE }, frameIndex * 100), createFullRequest(frameIndex), state);
   });
   return analyses.at(-1);
 }

@@ -5,8 +5,9 @@ import { createVideoPacket } from '@/test/fakes/encodedPackets';
 
 function createFilledRing(frameCount, retentionUs) {
   const ring = new PacketRingBuffer();
-  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++)
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
     ring.addPacket(createVideoPacket(frameIndex), retentionUs);
+  }
   return ring;
 }
 

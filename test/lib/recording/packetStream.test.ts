@@ -28,11 +28,12 @@ it.each([
   expect(createStream([0, 0, 0]).getTimestampUs(EPOCH_MS + elapsedMs)).toBe(expectedUs);
 });
 
-it('drops a packet whose timestamp goes back', () => {
+it('drops a packet with a non-monotonic timestamp', () => {
   const stream = createStream([]);
 
-  for (const timestampUs of [20_000, 19_000, 41_000])
+  for (const timestampUs of [20_000, 19_000, 41_000]) {
     stream.addPacket({ kind: 'audio', timestampUs, data: new Uint8Array(4) });
+  }
 
   expect(stream.ring.listAudioPackets().map((packet) => packet.timestampUs)).toEqual([20_000, 41_000]);
 });

@@ -17,7 +17,7 @@ it('measures the displacement of a channel whose contrast is opposite to that of
   expect(red.x / red.xx).toBeCloseTo(0.4, 1);
 });
 
-it('does not take clipping for displacement', () => {
+it('excludes clipped samples from the residual', () => {
   const tile = createTile((x) => [2 * getEdgeLevel(x), getEdgeLevel(x), 0]);
 
   expect(measureTile(tile, 250).red.residualVariance).toBeLessThan(1);
