@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { runInTemporaryDirectory } from '@/scripts/runInTemporaryDirectory';
+
 import type { Platform } from './linkedPackages';
-import { PROJECT_ROOT, runExpo, runInTemporaryDirectory } from './project';
+import { PROJECT_ROOT, runExpo } from './project';
 
 type ExportMetadata = { fileMetadata: Record<Platform, { bundle: string; assets: { ext: string }[] }> };
 

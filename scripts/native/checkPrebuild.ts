@@ -4,8 +4,10 @@ import path from 'node:path';
 
 import { IOSConfig } from 'expo/config-plugins';
 
+import { runInTemporaryDirectory } from '@/scripts/runInTemporaryDirectory';
+
 import { checkAndroidProject } from './checkAndroidProject';
-import { listSourceFiles, PROJECT_ROOT, runExpo, runInTemporaryDirectory } from './project';
+import { listSourceFiles, PROJECT_ROOT, runExpo } from './project';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets/images', 'plugins', 'targets'];
 

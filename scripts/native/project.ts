@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
@@ -23,13 +22,4 @@ export function runExpo(
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-}
-
-export async function runInTemporaryDirectory(operation: (directory: string) => void | Promise<void>): Promise<void> {
-  const directory = mkdtempSync(path.join(tmpdir(), 'eyering-native-'));
-  try {
-    await operation(directory);
-  } finally {
-    rmSync(directory, { recursive: true });
-  }
 }

@@ -1,7 +1,7 @@
 import type { Detection, Detector } from '@/lib/services/detector';
 
 /** About the time that one inference takes on a phone. */
-export const DETECTION_DELAY_MS = 50;
+const DETECTION_DELAY_MS = 50;
 
 export type DelayedDetector = Detector & {
   /** Sets the video time, and delivers the pending result if it is due. */

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { FAKE_CAPABILITIES } from '@/dev/fakes/fakeCapabilities';
 import type { CameraController } from '@/lib/camera/cameraController';
 import { INITIAL_CAMERA_STATE, type CameraState } from '@/lib/camera/cameraState';
 import { createEmitter } from '@/lib/events/emitter';
@@ -12,8 +13,6 @@ import type { Size } from '@/lib/geometry/rect';
 import { createNotifier, type Notifier } from '@/lib/notices/notifier';
 import type { CameraFrame } from '@/lib/services/cameraFrame';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings/settings';
-
-const SENSOR_LIMITS = { minIso: 50, maxIso: 3200, minShutterS: 1 / 16000, maxShutterS: 1 / 4 };
 
 /** What the frame controllers depend on, for a camera that is always running. */
 export type ReplayServices = {
@@ -43,13 +42,7 @@ export function createReplayServices(frameSize: Size, circle: Circle | undefined
   const cameraState: CameraState = {
     ...INITIAL_CAMERA_STATE,
     status: 'running',
-    capabilities: {
-      frameSize,
-      maxZoom: 1,
-      supportsManualFocus: true,
-      sensorLimits: SENSOR_LIMITS,
-      whiteBalanceControl: 'gains',
-    },
+    capabilities: { ...FAKE_CAPABILITIES, frameSize, maxZoom: 1 },
   };
   const diagonal = Math.hypot(frameSize.width, frameSize.height) / Math.min(frameSize.width, frameSize.height);
   const eyepieceState = { circle: circle ?? { cx: 0.5, cy: 0.5, r: diagonal }, hasCircle: !!circle, isFinding: false };
