@@ -58,3 +58,23 @@ test('a confirmed deletion removes the photo once its sheet has closed', async (
 
   await expect(page.getByText(/No captures yet/)).toBeVisible();
 });
+
+test('deleting the last row of a covered list raises no error', async ({ page }) => {
+  const errorMessages = [];
+  page.on('pageerror', (error) => errorMessages.push(error.message));
+  await openApp(page, { settings: { fringeCorrection: false } });
+  await getButton(page, 'Take photo').click();
+  await openTab(page, 'Captures');
+  await expect(page.getByRole('button', { name: /, Photo$/ })).toBeVisible();
+  await openTab(page, 'Camera');
+  await getButton(page, 'Take photo').click();
+  await expect(page.getByRole('button', { name: /, Photo$/, includeHidden: true })).toHaveCount(2);
+  await getButton(page, 'Last capture').click();
+
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Delete photo').click();
+  await openTab(page, 'Captures');
+
+  await expect(page.getByRole('button', { name: /, Photo$/ })).toHaveCount(1);
+  expect(errorMessages).toEqual([]);
+});
