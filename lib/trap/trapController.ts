@@ -72,8 +72,9 @@ export function createTrapController(dependencies: TrapDependencies): TrapContro
     const { circle } = eyepiece.store.getState();
     const zone = sensorZone && findVisibleZone(sensorZone, getFrameCrop(camera.store.getState()), circle);
     if (!shallow(zone, store.getState().zone)) store.setState({ zone });
-    const isWatching = session !== null && zone !== null && camera.store.getState().status === 'running';
-    zoneMonitor.setTarget(isWatching ? { region: zone, circle, sensitivity: session.sensitivity } : null);
+    if (session === null || zone === null) zoneMonitor.setTarget(null);
+    else if (camera.store.getState().status !== 'running') zoneMonitor.handleCameraStop();
+    else zoneMonitor.setTarget({ region: zone, circle, sensitivity: session.sensitivity });
   }
 
   function getStopReason(): SessionStopReason | null {

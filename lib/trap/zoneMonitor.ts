@@ -16,6 +16,8 @@ type MonitorTarget = { region: Rect; circle: Circle; sensitivity: Sensitivity };
 export type ZoneMonitor = {
   /** `null` stops monitoring. An unchanged target keeps its background model. */
   setTarget: (target: MonitorTarget | null) => void;
+  /** An empty zone is learned again after a restart. An occupied one keeps its model, or the bird becomes background. */
+  handleCameraStop: () => void;
   addObservationListener: AddListener<ZoneObservation>;
 };
 
@@ -48,9 +50,14 @@ export function createZoneMonitor({ frames, tracking, focus }: ZoneMonitorDepend
     target = nextTarget;
     if (isSameView) return;
     settling = null;
+    hadForeground = false;
     restartModel();
     tracking.setWatchZone(target && { region: target.region, hasMotion: false, motionBounds: null });
     focus.setRestPoint(target && getRectCenter(target.region));
+  }
+
+  function handleCameraStop(): void {
+    if (!hadForeground) setTarget(null);
   }
 
   frames.addAnalysisListener(({ timestampMs, zoneMotion: motion }) => {
@@ -67,5 +74,5 @@ export function createZoneMonitor({ frames, tracking, focus }: ZoneMonitorDepend
     observations.emitEvent({ ...observation, hasSubject: observation.hasSubject && settling.status === 'settled' });
   });
 
-  return { setTarget, addObservationListener: observations.addListener };
+  return { setTarget, handleCameraStop, addObservationListener: observations.addListener };
 }

@@ -43,6 +43,20 @@ it('learns the background again, without a trigger, when the tap on Arm has move
   expect(trap.store.getState().session.triggerCount).toBe(1);
 });
 
+it('does not trigger on the departure of a bird that sat through a camera restart', async () => {
+  const { camera, playScene, readSessions } = await createTrapFixture({
+    options: { cooldownS: 5 },
+    settings: { detectionDefault: false },
+  });
+  await playScene(2000, { bird: PERCHED_BIRD });
+
+  camera.restartSession();
+  await playScene(6000, { bird: PERCHED_BIRD });
+  await playScene(3000);
+
+  expect(readSessions()).toMatchObject([{ state: 'armed', triggerCount: 1 }]);
+});
+
 it('ignores a bird outside the zone', async () => {
   const { playScene, readCaptures } = await createTrapFixture();
 
