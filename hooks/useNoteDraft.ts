@@ -1,12 +1,18 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { MAX_NOTE_LENGTH } from '@/lib/captures/capture';
 import type { GroupKey } from '@/lib/captures/captureKey';
 
 import { useRuntime } from './useRuntime';
 
+const AUTOSAVE_DELAY_MS = 1000;
+
 type NoteDraft = { note: string; hasSaveFailed: boolean; setNote: (note: string) => void; saveNote: () => void };
 
-/** Holds typed text, also after a failed save. It saves by itself when the app leaves the foreground and on unmount. */
+/**
+ * Holds typed text, also after a failed save. It saves by itself AUTOSAVE_DELAY_MS after the last edit, when the app
+ * leaves the foreground and on unmount.
+ */
 export function useNoteDraft(groupKey: GroupKey, storedNote: string): NoteDraft {
   const { captures, notifier, services } = useRuntime();
   const [draft, setDraft] = useState(() => captures.getUnsavedNote(groupKey));
@@ -30,6 +36,12 @@ export function useNoteDraft(groupKey: GroupKey, storedNote: string): NoteDraft 
       saveLatestNote();
     };
   }, [services]);
+
+  useEffect(() => {
+    if (note === storedNote || hasSaveFailed || note.length > MAX_NOTE_LENGTH) return;
+    const timer = setTimeout(() => saveLatestNote(), AUTOSAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [note, storedNote, hasSaveFailed]);
 
   return { note, hasSaveFailed, setNote: setDraft, saveNote };
 }

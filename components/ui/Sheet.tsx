@@ -19,6 +19,8 @@ type SheetProps = {
   onShown?: () => void;
   /** Called after the closing animation. On iOS, a sheet that is unmounted before it closes stays on screen, frozen. */
   onHidden?: () => void;
+  /** While it is set, a drag, the backdrop and Android's back button call it and leave the sheet open. */
+  onDismissAttempt?: () => void;
   /** Replaces the Close button, for example with a confirm button. */
   headerAction?: ReactNode;
   children: ReactNode;
@@ -26,7 +28,7 @@ type SheetProps = {
 
 /** The base of every sheet. It fits its content, scrolls when that is too tall, and mounts it only while shown. */
 export default function Sheet(props: SheetProps): ReactNode {
-  const { title, isOpen, onClose, onShown, onHidden, headerAction, children } = props;
+  const { title, isOpen, onClose, onShown, onHidden, onDismissAttempt, headerAction, children } = props;
   const sheetRef = useRef<TrueSheet>(null);
   const scrollViewRef = useRef<ScrollView>(null);
   const insets = useSafeAreaInsets();
@@ -63,6 +65,8 @@ export default function Sheet(props: SheetProps): ReactNode {
         backgroundColor={tw.color('gray-50')}
         cornerRadius={28}
         grabber={false}
+        dismissible={onDismissAttempt === undefined}
+        onDismissAttempt={onDismissAttempt}
         onWillPresent={() => setIsPresented(true)}
         onDidPresent={onShown}
         onDidDismiss={handleDismissal}

@@ -1,6 +1,8 @@
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
+import { advanceTime } from '@/test/support/renderApp';
 import {
   getStoredCaptures,
   pressAndWait,
@@ -33,13 +35,43 @@ it('focuses the field once the sheet is presented', async () => {
   expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
 });
 
-it('says when the note reaches 2,000 characters', async () => {
-  await renderCaptureDetail({});
+it('stores the note a second after the last edit, while the sheet is open', async () => {
+  const services = await renderCaptureDetail({});
+  await typeNote('Stonechat');
 
-  await typeNote('x'.repeat(2000));
+  await advanceTime(1000);
 
-  expect(screen.getByLabelText('Note text')).toHaveProp('maxLength', 2000);
-  expect(screen.getByText('Limit reached: 2,000 of 2,000 characters')).toBeVisible();
+  expect(getStoredCaptures(services)).toMatchObject([{ note: 'Stonechat' }]);
+});
+
+describe('with more than 2,000 characters', () => {
+  it('keeps the whole text and counts the excess', async () => {
+    await renderCaptureDetail({});
+
+    await typeNote('x'.repeat(2035));
+
+    expect(screen.getByDisplayValue('x'.repeat(2035))).not.toHaveProp('maxLength');
+    expect(screen.getByText('35 characters too many. Shorten it to save.')).toBeVisible();
+  });
+
+  it('cannot be closed', async () => {
+    await renderCaptureDetail({});
+
+    await typeNote('x'.repeat(2001));
+
+    expect(screen.getByRole('button', { name: 'Save note' })).toBeDisabled();
+    expect(screen.UNSAFE_getByType(TrueSheet).props.dismissible).toBe(false);
+  });
+
+  it('stores the note once it has been shortened', async () => {
+    const services = await renderCaptureDetail({});
+    await typeNote('x'.repeat(2001));
+
+    fireEvent.changeText(screen.getByLabelText('Note text'), 'x'.repeat(2000));
+    await pressAndWait('button', 'Save note');
+
+    expect(getStoredCaptures(services)).toMatchObject([{ note: 'x'.repeat(2000) }]);
+  });
 });
 
 it('keeps the text of a failed save after the screen closes, and saves it at the next attempt', async () => {

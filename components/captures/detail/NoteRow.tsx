@@ -36,7 +36,9 @@ export default function NoteRow({ entry, isBurst }: NoteRowProps): ReactNode {
           <AppText tone="secondary" style={tw.style('text-xs', hasSaveFailed && 'font-semibold text-red-700')}>
             {label}
           </AppText>
-          <AppText tone={isEmpty ? 'accent' : 'primary'}>{isEmpty ? 'Add a note' : note}</AppText>
+          <AppText tone={isEmpty ? 'accent' : 'primary'} numberOfLines={4}>
+            {isEmpty ? 'Add a note' : note}
+          </AppText>
         </View>
         <Icon name="create-outline" size={22} color="emerald-700" />
       </Touchable>

@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 import AppText from '@/components/ui/AppText';
 import IconButton from '@/components/ui/IconButton';
@@ -10,6 +10,12 @@ import { formatCount } from '@/lib/format/quantities';
 
 const FIELD_OUTLINE = { outlineStyle: 'solid', outlineWidth: 1, outlineColor: tw.color('emerald-700') } as const;
 
+function describeLength(noteLength: number): string {
+  const excessLength = noteLength - MAX_NOTE_LENGTH;
+  if (excessLength > 0) return `${formatCount(excessLength, 'character')} too many. Shorten it to save.`;
+  return `${noteLength.toLocaleString('en-GB')} of ${formatCount(MAX_NOTE_LENGTH, 'character')}`;
+}
+
 type NoteSheetProps = {
   title: string;
   isOpen: boolean;
@@ -18,23 +24,26 @@ type NoteSheetProps = {
   onClose: () => void;
 };
 
+/** Text beyond MAX_NOTE_LENGTH is never truncated: the sheet stays open until the user has shortened it. */
 export default function NoteSheet({ title, isOpen, note, onChange, onClose }: NoteSheetProps): ReactNode {
   const inputRef = useRef<TextInput>(null);
-  const isAtLimit = note.length >= MAX_NOTE_LENGTH;
-  const counter = `${note.length.toLocaleString('en-GB')} of ${formatCount(MAX_NOTE_LENGTH, 'character')}`;
+  const isTooLong = note.length > MAX_NOTE_LENGTH;
+  const lengthText = describeLength(note.length);
   return (
     <Sheet
       title={title}
       isOpen={isOpen}
       onClose={onClose}
       onShown={() => inputRef.current?.focus()}
-      headerAction={<IconButton label="Save note" icon="checkmark" variant="primary" onPress={onClose} />}
+      onDismissAttempt={isTooLong ? () => AccessibilityInfo.announceForAccessibility(lengthText) : undefined}
+      headerAction={
+        <IconButton label="Save note" icon="checkmark" variant="primary" isDisabled={isTooLong} onPress={onClose} />
+      }
     >
       <TextInput
         ref={inputRef}
         aria-label="Note text"
         multiline
-        maxLength={MAX_NOTE_LENGTH}
         value={note}
         onChangeText={onChange}
         placeholder="What was it, and what was it doing?"
@@ -44,10 +53,11 @@ export default function NoteSheet({ title, isOpen, note, onChange, onClose }: No
         style={[tw`h-40 rounded-2xl bg-white px-4 py-3 font-normal text-base text-gray-900`, FIELD_OUTLINE]}
       />
       <AppText
+        role={isTooLong ? 'alert' : undefined}
         tone="secondary"
-        style={tw.style('px-2 text-right text-caption tabular-nums', isAtLimit && 'font-semibold text-red-700')}
+        style={tw.style('px-2 text-right text-caption tabular-nums', isTooLong && 'font-semibold text-red-700')}
       >
-        {isAtLimit ? `Limit reached: ${counter}` : counter}
+        {lengthText}
       </AppText>
     </Sheet>
   );
