@@ -4,11 +4,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FileHandle, FilePath, FileSystem } from '@/lib/services/fileSystem';
 
 const MIME_TYPES: Record<string, string> = { jpg: 'image/jpeg', mp4: 'video/mp4' };
+const FLUSH_DELAY_MS = 500;
 
 /** At a `freeBytes` of 0, every write fails. */
 export type BrowserFileSystem = FileSystem & { store: StoreApi<{ freeBytes: number }> };
 
-/** Keeps files as blobs in IndexedDB, so that they survive a reload. An open file is persisted when it is closed. */
+/** Keeps files as blobs in IndexedDB, so that they survive a reload. An open file is flushed FLUSH_DELAY_MS after a write. */
 export async function createBrowserFileSystem(): Promise<BrowserFileSystem> {
   const store = createStore(() => ({ freeBytes: 18e9 }));
   const database = createDatabase('eyering', 'files');
@@ -49,6 +50,14 @@ export async function createBrowserFileSystem(): Promise<BrowserFileSystem> {
     const initialFile = getFile(path);
     // Each blob read queues behind the simulated camera, so the content is read once until it changes.
     let cachedRead: { file: File; buffer: Promise<ArrayBuffer> } | undefined;
+    let flushTimer: ReturnType<typeof setTimeout> | undefined;
+
+    async function flushFile(): Promise<void> {
+      clearTimeout(flushTimer);
+      flushTimer = undefined;
+      if (files.has(path) && getFile(path) !== initialFile) await set(path, getFile(path), database);
+    }
+
     return {
       async readBytes(offset, length) {
         const file = getFile(path);
@@ -60,10 +69,9 @@ export async function createBrowserFileSystem(): Promise<BrowserFileSystem> {
         const file = getFile(path);
         const gap = new Uint8Array(Math.max(0, offset - file.size));
         setContent(path, [file.slice(0, offset), gap, bytes, file.slice(offset + bytes.length)]);
+        flushTimer ??= setTimeout(flushFile, FLUSH_DELAY_MS);
       },
-      async closeFile() {
-        if (files.has(path) && getFile(path) !== initialFile) await set(path, getFile(path), database);
-      },
+      closeFile: flushFile,
     };
   }
 

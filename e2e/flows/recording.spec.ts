@@ -64,6 +64,19 @@ test('each pre-roll photo is the sharp frame that was scored, with the time of t
   expect(Math.max(...clockOffsetsMs) - Math.min(...clockOffsetsMs)).toBeLessThan(2);
 });
 
+test('an open pre-roll clip is recovered after a reload', async ({ page }) => {
+  await openApp(page, { settings: { ...SETTINGS, prerollSeconds: 2 } });
+  await getButton(page, 'Take photo').click({ delay: 1500 });
+  await expect(getButton(page, 'Stop recording')).toBeVisible();
+  await page.waitForTimeout(4000);
+
+  await page.reload();
+
+  const [capture] = await waitForCaptures(page, 1);
+  expect(capture.durationMs).toBeGreaterThan(2000);
+  expect(probeClip(await downloadMedia(page, capture)).decodeErrors).toBe('');
+});
+
 for (const prerollSeconds of [0, 2]) {
   test(`backgrounding leaves a playable, upright clip with ${prerollSeconds} s of pre-roll`, async ({ page }) => {
     await openApp(page, { settings: { ...SETTINGS, prerollSeconds } });
