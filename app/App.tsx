@@ -64,7 +64,7 @@ export default function App({ services }: AppProps): ReactNode {
               </ErrorBoundary>
             </RuntimeContext>
           )}
-          <ToastHost notifier={notifier} />
+          <ToastHost notifier={notifier} cameraScreen={runtime?.cameraScreen} />
         </TrueSheetProvider>
       </QueryClientProvider>
     </GestureHandlerRootView>

@@ -12,6 +12,7 @@ export type CameraScreenState = {
   isEditingCircle: boolean;
   isTrapPanelCollapsed: boolean;
   isBlank: boolean;
+  isLibraryBannerDismissed: boolean;
 };
 
 export type CameraScreenStore = StoreApi<CameraScreenState>;
@@ -23,6 +24,7 @@ export function createCameraScreenStore(appLifecycle: AppLifecycle): CameraScree
     isEditingCircle: false,
     isTrapPanelCollapsed: false,
     isBlank: false,
+    isLibraryBannerDismissed: false,
   }));
   // The user returns to the camera, not to a black screen.
   appLifecycle.addForegroundListener((isForeground) => {

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import AppText from '@/components/ui/AppText';
 import tw from '@/components/ui/tw';
 import { useBackAction } from '@/hooks/useBackAction';
+import { useClipStartMs } from '@/hooks/useClipStartMs';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useDimmedDisplay } from '@/hooks/useDisplay';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -15,7 +16,7 @@ import { formatCount, formatDuration } from '@/lib/format/quantities';
 /** Covers the whole app while capture continues underneath. */
 export default function BlankScreen(): ReactNode {
   const { cameraScreen, shutter, trap } = useRuntime();
-  const recording = useStore(shutter.store, (state) => state.recording);
+  const clipStartMs = useClipStartMs();
   const isBlocked = useStore(shutter.store, (state) => state.blockReason !== null);
   const triggerCount = useStore(trap.store, (state) => state.session?.triggerCount);
   const currentTimeMs = useCurrentTimeMs(1000);
@@ -30,8 +31,8 @@ export default function BlankScreen(): ReactNode {
   useDimmedDisplay();
 
   function describeStatus(): { text: string; color: string } {
-    if (recording)
-      return { text: `Recording ${formatDuration(currentTimeMs - recording.startedAtMs)}`, color: 'red-800' };
+    if (clipStartMs !== null)
+      return { text: `Recording ${formatDuration(currentTimeMs - clipStartMs)}`, color: 'red-800' };
     if (isBlocked) return { text: 'Capture stopped', color: 'amber-700' };
     if (triggerCount !== undefined)
       return { text: `Watching · ${formatCount(triggerCount, 'trigger')}`, color: 'emerald-800' };

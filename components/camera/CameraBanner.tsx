@@ -2,17 +2,20 @@ import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import LibraryBanner from '@/components/captures/LibraryBanner';
 import Banner from '@/components/ui/Banner';
 import tw from '@/components/ui/tw';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCameraScreenState } from '@/hooks/useCameraScreenState';
 import { useRuntime } from '@/hooks/useRuntime';
 
-/** Shows the most severe condition that blocks capture, or soon will. */
+/** Shows the most severe condition that blocks capture, or soon will. Without one, it shows the library banner. */
 export default function CameraBanner(): ReactNode {
-  const { thermal, freeSpace } = useRuntime();
+  const { cameraScreen, thermal, freeSpace } = useRuntime();
   const navigation = useAppNavigation();
   const isTooHot = useStore(thermal.store, (state) => state.thermalState === 'critical');
   const freeSpaceLevel = useStore(freeSpace.store, (state) => state.level);
+  const isLibraryBannerDismissed = useCameraScreenState((state) => state.isLibraryBannerDismissed);
 
   function selectBanner(): ComponentProps<typeof Banner> | null {
     const action = { label: 'Captures', onPress: () => navigation.popTo('Tabs', { screen: 'Captures' }) };
@@ -25,11 +28,14 @@ export default function CameraBanner(): ReactNode {
   }
 
   const banner = selectBanner();
-  return (
-    banner && (
-      <View style={tw`mx-4 mt-5`}>
+  const style = tw`mx-4 mt-3`;
+  if (banner !== null) {
+    return (
+      <View style={style}>
         <Banner {...banner} />
       </View>
-    )
-  );
+    );
+  }
+  if (isLibraryBannerDismissed) return null;
+  return <LibraryBanner style={style} onDismiss={() => cameraScreen.setState({ isLibraryBannerDismissed: true })} />;
 }

@@ -38,7 +38,7 @@ export default function CameraButton({
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={tw.style('items-center gap-0.5', caption !== undefined && 'min-w-16')}
+      style={tw.style('items-center gap-1', caption !== undefined && 'w-16')}
     >
       <View style={tw`h-12 w-12 items-center justify-center rounded-full bg-${background}`}>
         <UprightView>
@@ -52,11 +52,12 @@ export default function CameraButton({
         </UprightView>
       </View>
       {caption !== undefined && (
-        <View style={tw`rounded-full bg-black/85 px-1.5 py-px`}>
-          <AppText tone={isOn ? 'accent' : 'secondary'} style={tw`text-xs font-medium tabular-nums`}>
-            {caption}
-          </AppText>
-        </View>
+        <AppText
+          tone={isOn ? 'accent' : 'secondary'}
+          style={tw`-mx-2 self-stretch text-center text-xs font-medium tabular-nums`}
+        >
+          {caption}
+        </AppText>
       )}
     </Touchable>
   );

@@ -7,6 +7,7 @@ import TrapWatchingPanel from '@/components/trap/TrapWatchingPanel';
 import { useBackAction } from '@/hooks/useBackAction';
 import { useCameraScreenState } from '@/hooks/useCameraScreenState';
 import { useRuntime } from '@/hooks/useRuntime';
+import { selectUserRecording } from '@/lib/shutter/shutterState';
 
 import ControlLayout from './ControlLayout';
 import LensRow from './LensRow';
@@ -17,11 +18,13 @@ import TrapSetupControls from './TrapSetupControls';
 
 /** Chooses the controls that float over the preview. */
 export default function CameraControls(): ReactNode {
-  const { cameraScreen, trap } = useRuntime();
+  const { cameraScreen, shutter, trap } = useRuntime();
   const isFocused = useIsFocused();
   const mode = useCameraScreenState((state) => state.mode);
   const isEditingCircle = useCameraScreenState((state) => state.isEditingCircle);
   const isTrapArmed = useStore(trap.store, (state) => state.session !== null);
+  // A remote or a watch can start a recording in Trap mode, and only the Shoot controls can stop it.
+  const hasUserRecording = useStore(shutter.store, selectUserRecording) !== null;
 
   const closeCircleEditor = (): void => cameraScreen.setState({ isEditingCircle: false });
   useBackAction(isFocused && isEditingCircle, closeCircleEditor);
@@ -33,16 +36,16 @@ export default function CameraControls(): ReactNode {
       </ControlLayout>
     );
   }
-  if (isTrapArmed) {
+  if (isTrapArmed && !hasUserRecording) {
     return (
       <ControlLayout>
         <TrapWatchingPanel onBlankScreen={() => cameraScreen.setState({ isBlank: true })} />
       </ControlLayout>
     );
   }
-  if (mode === 'trap') return <TrapSetupControls />;
+  if (mode === 'trap' && !hasUserRecording) return <TrapSetupControls />;
   return (
-    <ControlLayout topRow={<LensRow />}>
+    <ControlLayout topRow={<LensRow />} hasBottomBacking>
       <ToolRow />
       <ModeRow />
       <ShutterRow />

@@ -12,11 +12,11 @@ const PROBLEMS = {
   interrupted: {
     icon: 'pause-circle-outline',
     title: 'Camera paused',
-    message: 'Your phone has taken the camera for now. It resumes by itself.',
+    message: 'Your phone is using it for now. It resumes by itself.',
   },
   failed: {
     icon: 'alert-circle-outline',
-    title: 'The camera did not start',
+    title: 'The camera is not working',
     message: 'Close any other app that is using it, then try again.',
   },
 } as const;
@@ -38,15 +38,15 @@ export default function CameraStatusMessage(): ReactNode {
 
   const { icon, title, message } = PROBLEMS[status];
   return (
-    <View role="alert" style={tw`absolute inset-0 items-center justify-center gap-2 bg-black px-10`}>
-      <Icon name={icon} size={48} color="gray-300" />
-      <AppText role="heading" style={tw`text-center text-xl font-bold`}>
+    <View role="alert" style={tw`absolute inset-0 items-center justify-center gap-1.5 bg-black px-6`}>
+      <Icon name={icon} size={36} color="gray-300" />
+      <AppText role="heading" style={tw`text-center text-lg font-bold`}>
         {title}
       </AppText>
-      <AppText tone="secondary" style={tw`text-center`}>
+      <AppText tone="secondary" style={tw`max-w-72 text-center text-sm`}>
         {message}
       </AppText>
-      <Button label="Retry" onPress={camera.restartSession} style={tw`mt-3 px-10`} />
+      <Button label="Retry" onPress={camera.restartSession} style={tw`mt-1.5 px-10`} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import Chip from '@/components/ui/Chip';
 import { useRuntime } from '@/hooks/useRuntime';
-import { formatShutter } from '@/lib/format/cameraLabels';
+import { formatShutter, roundShutterToThirdStop } from '@/lib/format/cameraLabels';
 
 /** The live shutter and ISO, in amber when the shutter is slower than the user's limit. */
 export default function ExposureChip(): ReactNode {
@@ -12,7 +12,7 @@ export default function ExposureChip(): ReactNode {
   const isLowLight = useStore(store, (state) => state.isLowLight);
   if (exposure === null) return null;
 
-  const shutterText = formatShutter(exposure.shutterS);
+  const shutterText = formatShutter(roundShutterToThirdStop(exposure.shutterS));
   const isoText = `ISO ${Math.round(exposure.iso)}`;
   const description = `Shutter ${shutterText}, ${isoText}`;
   return isLowLight ? (

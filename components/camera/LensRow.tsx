@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import tw from '@/components/ui/tw';
 import { useCameraScreenState } from '@/hooks/useCameraScreenState';
 import { useCameraState } from '@/hooks/useCameraState';
+import { useClipStartMs } from '@/hooks/useClipStartMs';
 import { useRuntime } from '@/hooks/useRuntime';
 import { formatZoom, LENS_LABELS } from '@/lib/format/cameraLabels';
 
 import CameraButton from './CameraButton';
 
 export default function LensRow(): ReactNode {
-  const { camera, cameraScreen, shutter } = useRuntime();
+  const { camera, cameraScreen } = useRuntime();
   const lenses = useCameraState((state) => state.lenses);
   const selectedLens = useCameraState((state) => state.lens);
   const zoomText = useCameraState((state) => formatZoom(state.zoom));
   const isZoomOpen = useCameraScreenState((state) => state.openSlider === 'zoom');
-  const isRecording = useStore(shutter.store, (state) => state.recording !== null);
+  const isRecording = useClipStartMs() !== null;
 
   return (
     <View style={tw`flex-row items-center justify-between px-3`}>

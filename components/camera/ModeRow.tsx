@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import SegmentedControl, { type Segment } from '@/components/ui/SegmentedControl';
 import tw from '@/components/ui/tw';
 import { useCameraScreenState } from '@/hooks/useCameraScreenState';
+import { useClipStartMs } from '@/hooks/useClipStartMs';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import type { Settings } from '@/lib/settings/settings';
@@ -22,17 +22,17 @@ const OUTPUTS: Segment<Settings['prerollOutput']>[] = [
 
 /** The row above the shutter: the mode and output switches, unless a slider or the recording timer replaces them. */
 export default function ModeRow(): ReactNode {
-  const { settings, shutter } = useRuntime();
+  const { settings } = useRuntime();
   const openSlider = useCameraScreenState((state) => state.openSlider);
   const isShootMode = useCameraScreenState((state) => state.mode === 'shoot');
   const output = useSettings((state) => state.prerollOutput);
-  const recording = useStore(shutter.store, (state) => state.recording);
+  const clipStartMs = useClipStartMs();
 
   function renderContent(): ReactNode {
     if (openSlider === 'focus') return <FocusSlider />;
     if (openSlider === 'exposure') return <ExposureSlider />;
     if (openSlider === 'zoom') return <ZoomSlider />;
-    if (recording) return <RecordingTimer startedAtMs={recording.startedAtMs} />;
+    if (clipStartMs !== null) return <RecordingTimer startedAtMs={clipStartMs} />;
     return (
       <View style={tw`flex-row justify-between`}>
         <ModeSwitch />

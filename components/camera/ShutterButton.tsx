@@ -48,7 +48,7 @@ export default function ShutterButton(): ReactNode {
       onPress={handlePress}
       onLongPress={isIdle ? startRecording : handlePress}
       style={tw.style(
-        'h-19.5 w-19.5 items-center rounded-full border-4 bg-black/85',
+        'h-19.5 w-19.5 items-center rounded-full border-4',
         hasTrack && isIdle ? 'border-emerald-400' : 'border-white',
       )}
     >

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import LastCaptureButton from '@/components/captures/LastCaptureButton';
 import tw from '@/components/ui/tw';
+import { useClipStartMs } from '@/hooks/useClipStartMs';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import CameraButton from './CameraButton';
@@ -13,7 +14,7 @@ import UprightView from './UprightView';
 export default function ShutterRow(): ReactNode {
   const { shutter } = useRuntime();
   const isTimerEnabled = useStore(shutter.store, (state) => state.isTimerEnabled);
-  const isRecording = useStore(shutter.store, (state) => state.recording !== null);
+  const isRecording = useClipStartMs() !== null;
   const isSaving = useStore(shutter.store, (state) => state.pendingSaveCount > 0);
 
   return (

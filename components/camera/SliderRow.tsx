@@ -28,7 +28,7 @@ export default function SliderRow({ startLabel, endLabel, ...sliderProps }: Slid
   }
 
   return (
-    <View style={tw`-mx-0.5 flex-row items-center gap-2 rounded-full bg-black/85`}>
+    <View style={tw`-mx-0.5 flex-row items-center gap-2`}>
       <IconButton label={`Decrease ${label.toLowerCase()}`} icon="remove" onPress={() => changeValue(value - step)} />
       <AppText style={tw`text-caption font-semibold`}>{startLabel}</AppText>
       <Slider {...sliderProps} onChange={changeValue} />

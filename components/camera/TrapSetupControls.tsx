@@ -26,7 +26,7 @@ export default function TrapSetupControls(): ReactNode {
   );
 
   return (
-    <ControlLayout topRow={isCollapsed ? <LensRow /> : instructionRow}>
+    <ControlLayout topRow={isCollapsed ? <LensRow /> : instructionRow} hasBottomBacking={isCollapsed}>
       {isCollapsed && (
         <>
           <ToolRow />

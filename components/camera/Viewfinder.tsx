@@ -16,8 +16,8 @@ import PreviewOverlays from './PreviewOverlays';
 import TimerCountdown from './TimerCountdown';
 
 /** The preview is centred between the Shoot controls, and stays there when a panel replaces them. */
-const TOP_CONTROLS_HEIGHT = 96;
-const BOTTOM_CONTROLS_HEIGHT = 212;
+const TOP_CONTROLS_HEIGHT = 104;
+const BOTTOM_CONTROLS_HEIGHT = 220;
 
 export default function Viewfinder(): ReactNode {
   const { services, shutter } = useRuntime();

@@ -9,10 +9,18 @@ import type { CaptureKey } from '@/lib/captures/captureKey';
 
 export type DeleteOption = { label: string; keys: CaptureKey[]; onConfirm?: () => void };
 
-type DeleteSheetProps = { isOpen: boolean; title: string; options: DeleteOption[]; onClose: () => void };
+type DeleteSheetProps = {
+  isOpen: boolean;
+  title: string;
+  /** Completes "This removes … from Eyering". */
+  subject?: string;
+  options: DeleteOption[];
+  onClose: () => void;
+};
 
 /** Asks which of `options` to delete. Deleting can unmount this component, so it starts once the sheet is hidden. */
-export default function DeleteSheet({ isOpen, title, options, onClose }: DeleteSheetProps): ReactNode {
+export default function DeleteSheet(props: DeleteSheetProps): ReactNode {
+  const { isOpen, title, subject = 'the files and records', options, onClose } = props;
   const { captures, freeSpace, notifier } = useRuntime();
   const [confirmedOption, setConfirmedOption] = useState<DeleteOption | null>(null);
 
@@ -34,7 +42,7 @@ export default function DeleteSheet({ isOpen, title, options, onClose }: DeleteS
   return (
     <Sheet title={title} isOpen={isOpen} onClose={onClose} onHidden={deleteConfirmedOption}>
       <AppText style={tw`px-1.5 pb-2 text-gray-600`}>
-        This removes the files and records from Eyering, and cannot be undone. Any copies in your photo library remain.
+        This removes {subject} from Eyering, and cannot be undone. Any copies in your photo library remain.
       </AppText>
       {options.map((option, index) => (
         <Button

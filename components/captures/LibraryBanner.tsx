@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 import Banner from '@/components/ui/Banner';
 import { useRuntime } from '@/hooks/useRuntime';
 
-type LibraryBannerProps = { style?: StyleProp<ViewStyle> };
+type LibraryBannerProps = { style?: StyleProp<ViewStyle>; onDismiss?: () => void };
 
 /** Renders nothing while photo library access is granted. */
-export default function LibraryBanner({ style }: LibraryBannerProps): ReactNode {
+export default function LibraryBanner({ style, onDismiss }: LibraryBannerProps): ReactNode {
   const { permissions } = useRuntime();
   const status = useStore(permissions.store, (state) => state.photoLibrary);
   if (status === 'granted') return null;
@@ -23,6 +23,7 @@ export default function LibraryBanner({ style }: LibraryBannerProps): ReactNode 
         icon="images"
         message="Photo library access is off, so captures are saved in Eyering only."
         action={action}
+        onDismiss={onDismiss}
       />
     </View>
   );

@@ -21,8 +21,9 @@ const FORMAT_SEGMENTS = [
   { value: 'json', label: 'JSON' },
 ] as const;
 
-function getButtonLabel(recordCount: number | undefined, progress: number | null): string {
+function getButtonLabel(recordCount: number | undefined, progress: number | null, hasCaptures: boolean): string {
   if (progress !== null) return `Exporting… ${Math.round(progress * 100)}%`;
+  if (!hasCaptures) return 'No captures to export yet';
   if (recordCount === undefined) return 'Export';
   return recordCount === 0 ? 'No records in these dates' : `Export ${formatCount(recordCount, 'record')}`;
 }
@@ -79,7 +80,7 @@ export default function ExportForm({ selection, onExported }: ExportFormProps): 
         />
       )}
       <Button
-        label={getButtonLabel(keys?.length, progress)}
+        label={getButtonLabel(keys?.length, progress, fullRange !== null)}
         icon="share-outline"
         isDisabled={!keys?.length}
         isBusy={progress !== null}

@@ -2,11 +2,12 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import TrapWatchingBar from '@/components/trap/TrapWatchingBar';
 import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
 import Touchable from '@/components/ui/Touchable';
 import tw from '@/components/ui/tw';
+
+import CameraActivityBar from './CameraActivityBar';
 
 const TABS = [
   { name: 'Camera', icon: 'camera' },
@@ -24,7 +25,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
 
   return (
     <View style={tw.style(isCameraSelected ? 'bg-black' : 'bg-gray-50')}>
-      {!isCameraSelected && <TrapWatchingBar />}
+      {!isCameraSelected && <CameraActivityBar />}
       <View role="tablist" style={[tw`flex-row border-t ${colors.bar}`, { paddingBottom: insets.bottom }]}>
         {TABS.map(({ name, icon }) => {
           const isSelected = name === selectedName;

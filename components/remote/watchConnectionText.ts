@@ -1,7 +1,7 @@
 import type { WatchConnection } from '@/lib/services/watchBridge';
 
 export const WATCH_CONNECTION_TEXT: Record<WatchConnection, { title: string; message: string }> = {
-  connected: { title: 'Connected', message: 'Open the camera here, then tap the shutter on your watch.' },
+  connected: { title: 'Connected', message: 'Open the Camera tab, then tap the shutter on your watch.' },
   unreachable: { title: 'Not connected', message: 'Open Eyering on your watch, and keep it near this phone.' },
   notInstalled: {
     title: 'Not installed',

@@ -8,7 +8,7 @@ import tw from './tw';
 
 const COLORS = {
   neutral: { background: 'gray-800', foreground: 'gray-100' },
-  plain: { background: 'black/80', foreground: 'gray-200' },
+  plain: { background: 'transparent', foreground: 'gray-200' },
   accent: { background: 'emerald-400', foreground: 'emerald-950' },
   warning: { background: 'amber-400', foreground: 'gray-900' },
 };

@@ -62,6 +62,12 @@ test('recording, heat and storage', async ({ page }) => {
   await saveScreenshots(page, 'camera-storage-full');
 });
 
+test('without photo library access', async ({ page }) => {
+  await openApp(page, { permissions: { photoLibrary: 'denied' } });
+  await waitForTrack(page);
+  await saveScreenshots(page, 'camera-library-denied');
+});
+
 test('camera unavailable', async ({ page }) => {
   await openApp(page, { permissions: { camera: 'denied' } });
   await saveScreenshots(page, 'camera-denied');

@@ -4,6 +4,8 @@ import { getButton, openApp, waitForTrack } from '@/e2e/support/app';
 import { openSampleCaptures } from '@/e2e/support/sampleCaptures';
 import { saveScreenshots } from '@/e2e/support/saveScreenshots';
 
+const SENTENCE = 'Carried a hazelnut to the split oak bark. ';
+
 async function openRow(page, name) {
   await page.getByRole('button', { name }).click();
   await expect(getButton(page, 'Share')).toBeVisible();
@@ -18,7 +20,18 @@ test('burst', async ({ page }) => {
   await page.getByRole('button', { name: /^Note/ }).click();
   await expect(page.getByRole('textbox')).toBeInViewport();
   await saveScreenshots(page, 'detail-note');
+  await page.getByRole('textbox').fill(SENTENCE.repeat(52));
+  await saveScreenshots(page, 'detail-note-too-long');
+  await page.getByRole('textbox').fill(SENTENCE.repeat(20));
   await getButton(page, 'Save note').click();
+  await expect(page.getByRole('textbox')).toBeHidden();
+  await saveScreenshots(page, 'detail-long-note');
+
+  await page.getByRole('button', { name: /^Keep this photo/ }).click();
+  await expect(getButton(page, 'Cancel')).toBeInViewport();
+  await saveScreenshots(page, 'detail-keep-photo');
+  await getButton(page, 'Cancel').click();
+  await expect(getButton(page, 'Cancel')).toBeHidden();
 
   await getButton(page, 'Delete').click();
   await expect(getButton(page, 'Cancel')).toBeInViewport();

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, openApp, setSimulatorState, waitForTrack } from '@/e2e/support/app';
+import { getButton, openApp, openTab, setSimulatorState, waitForTrack } from '@/e2e/support/app';
 import { saveScreenshots } from '@/e2e/support/saveScreenshots';
 import { waitForCaptures } from '@/e2e/support/storedCaptures';
 
@@ -27,4 +27,21 @@ test('pre-roll results and failures', async ({ page }) => {
   await setSimulatorState(page, 'deviceHealth', { thermalState: 'critical' });
   await expect(page.getByText(/The clip is saved/)).toBeVisible();
   await saveScreenshots(page, 'recording-stopped');
+});
+
+test('a recording stays visible', async ({ page }) => {
+  const settings = { prerollSeconds: 2, prerollOutput: 'clip', clipResolution: '720' };
+  await openApp(page, { settings });
+  await waitForTrack(page);
+  await getButton(page, 'Record clip').click();
+  await saveScreenshots(page, 'recording-postroll');
+
+  await waitForCaptures(page, 1);
+  await getButton(page, 'Record clip').click({ delay: 900 });
+  await page.getByRole('switch', { name: 'Manual focus' }).click();
+  await saveScreenshots(page, 'recording-slider');
+
+  await openTab(page, 'Captures');
+  await expect(page.getByRole('button', { name: /Back to the camera/ })).toBeVisible();
+  await saveScreenshots(page, 'recording-bar');
 });

@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { getButton, openApp, openTab } from '@/e2e/support/app';
 import { saveScreenshots } from '@/e2e/support/saveScreenshots';
@@ -20,6 +20,21 @@ test('first run', async ({ page }) => {
 
   await page.evaluate(() => window.phone.changePermissions({ photoLibrary: 'denied' }));
   await saveScreenshots(page, 'first-run-denied');
+});
+
+test('start failure', async ({ page }) => {
+  // Replaces getThermalState as the dev entry assigns window.phone, which is before the runtime starts.
+  await page.addInitScript(() => {
+    const throwError = () => {
+      throw new Error('simulated native failure');
+    };
+    Object.defineProperty(window, 'phone', {
+      set: (phone) => (phone.services.deviceHealth.getThermalState = throwError),
+    });
+  });
+  await page.goto('/');
+  await expect(page.getByText('Eyering could not start')).toBeVisible();
+  await saveScreenshots(page, 'start-failure');
 });
 
 test('settings', async ({ page }) => {

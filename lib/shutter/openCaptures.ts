@@ -27,10 +27,11 @@ type Dependencies = { store: StoreApi<ShutterState>; runner: CaptureRunner; noti
 
 type Recording = { trigger: CaptureTrigger; stopSignal: StopSignal; completion: Promise<Capture[]> };
 
-/** Starts and stops captures, and keeps `recording`, `pendingSaveCount` and `lastStopReason` in `store` up to date. */
+/** Starts and stops captures, and keeps their progress in `store` up to date. */
 export function createOpenCaptures({ store, runner, notifier }: Dependencies): OpenCaptures {
   const starts = createEmitter();
   let recording: Recording | null = null;
+  let openPostrollCount = 0;
 
   function trackPendingSave(completion: Promise<Capture[]>): Promise<Capture[]> {
     store.setState((state) => ({ pendingSaveCount: state.pendingSaveCount + 1 }));
@@ -59,7 +60,7 @@ export function createOpenCaptures({ store, runner, notifier }: Dependencies): O
     void stopSignal.stopped.then((reason) => {
       if (recording?.stopSignal === stopSignal) void stopRecording(reason);
     });
-    store.setState({ recording: { startedAtMs: Date.now() } });
+    store.setState({ recording: { startedAtMs: Date.now(), source: trigger.source } });
     starts.emitEvent();
     return completion;
   }
@@ -69,9 +70,20 @@ export function createOpenCaptures({ store, runner, notifier }: Dependencies): O
     return trackPendingSave(completion);
   }
 
+  function startPrerollClip(trigger: CaptureTrigger): Promise<Capture[]> {
+    const stopSignal = createStopSignal();
+    openPostrollCount += 1;
+    store.setState((state) => ({ postrollStartedAtMs: state.postrollStartedAtMs ?? Date.now() }));
+    void stopSignal.stopped.then(() => {
+      openPostrollCount -= 1;
+      if (openPostrollCount === 0) store.setState({ postrollStartedAtMs: null });
+    });
+    return trackCapture(runner.captureClip(trigger, CLIP_PLANS.prerollTap, stopSignal));
+  }
+
   return {
     startPhotos: (trigger) => trackCapture(runner.capturePhotos(trigger)),
-    startPrerollClip: (trigger) => trackCapture(runner.captureClip(trigger, CLIP_PLANS.prerollTap, createStopSignal())),
+    startPrerollClip,
     startRecording,
     stopRecording,
     addStartListener: starts.addListener,

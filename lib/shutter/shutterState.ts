@@ -1,9 +1,11 @@
-import type { BlockReason, StopReason } from './captureRequest';
+import type { BlockReason, PressSource, StopReason } from './captureRequest';
 
 /** Times are epoch times. */
 export type ShutterState = {
-  /** The clip that the next tap stops. The 3 s after a pre-roll tap count as a pending save instead. */
-  recording: { startedAtMs: number } | null;
+  /** The clip that the next tap stops. */
+  recording: { startedAtMs: number; source: PressSource | 'trap' } | null;
+  /** Set during the 3 s after a pre-roll tap. That clip ends by itself, and counts as a pending save. */
+  postrollStartedAtMs: number | null;
   pendingSaveCount: number;
   blockReason: BlockReason | null;
   isTimerEnabled: boolean;
@@ -15,6 +17,7 @@ export type ShutterState = {
 
 export const INITIAL_SHUTTER_STATE: ShutterState = {
   recording: null,
+  postrollStartedAtMs: null,
   pendingSaveCount: 0,
   blockReason: null,
   isTimerEnabled: false,
@@ -22,3 +25,8 @@ export const INITIAL_SHUTTER_STATE: ShutterState = {
   isPrerollAvailable: true,
   lastStopReason: null,
 };
+
+/** Selects `recording`, unless Trap started it. */
+export function selectUserRecording({ recording }: ShutterState): ShutterState['recording'] {
+  return recording?.source === 'trap' ? null : recording;
+}

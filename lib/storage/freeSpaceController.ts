@@ -2,7 +2,6 @@ import { createStore } from 'zustand/vanilla';
 
 import type { CameraController } from '@/lib/camera/cameraController';
 import { subscribeToValue, type ReadonlyStore } from '@/lib/events/store';
-import type { Notifier } from '@/lib/notices/notifier';
 import type { FileSystem } from '@/lib/services/fileSystem';
 
 const LOW_SPACE_BYTES = 500e6;
@@ -22,7 +21,6 @@ export type FreeSpaceController = {
 type Dependencies = {
   fileSystem: Pick<FileSystem, 'getFreeBytes'>;
   camera: Pick<CameraController, 'store'>;
-  notifier: Notifier;
 };
 
 function getLevel(freeBytes: number): FreeSpaceLevel {
@@ -30,8 +28,8 @@ function getLevel(freeBytes: number): FreeSpaceLevel {
   return freeBytes < LOW_SPACE_BYTES ? 'low' : 'ok';
 }
 
-/** Polls the free space while the camera runs, and warns once each time it falls under LOW_SPACE_BYTES. */
-export function createFreeSpaceController({ fileSystem, camera, notifier }: Dependencies): FreeSpaceController {
+/** Polls the free space while the camera runs. */
+export function createFreeSpaceController({ fileSystem, camera }: Dependencies): FreeSpaceController {
   function readState(): FreeSpaceState {
     const freeBytes = fileSystem.getFreeBytes();
     return { freeBytes, level: getLevel(freeBytes) };
@@ -39,15 +37,9 @@ export function createFreeSpaceController({ fileSystem, camera, notifier }: Depe
 
   const store = createStore<FreeSpaceState>(readState);
   let pollTimer: ReturnType<typeof setInterval> | undefined;
-  let hasWarned = false;
 
   function refreshFreeSpace(): void {
-    const state = readState();
-    store.setState(state);
-    if (state.level === 'low' && !hasWarned) {
-      notifier.showNotice('warning', 'Less than 500 MB of storage left. Delete some captures soon.');
-    }
-    hasWarned = state.level !== 'ok';
+    store.setState(readState());
   }
 
   function updatePolling(): void {

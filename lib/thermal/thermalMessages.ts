@@ -18,11 +18,10 @@ export function describeThermalChange(
   clipResolution: ClipResolution,
 ): Notice | null {
   if (current.thermalState === previous.thermalState) return null;
-  if (current.thermalState === 'critical') {
-    return { tone: 'thermal', message: 'Your phone is too hot. Capture is paused until it cools.' };
-  }
+  // The Camera screen shows a banner for as long as the state is critical.
+  if (current.thermalState === 'critical') return null;
   if (previous.isQualityReduced && !current.isQualityReduced) {
-    return { tone: 'success', message: 'Your phone has cooled. Back to full quality.' };
+    return { tone: 'success', message: 'Your phone has cooled.' };
   }
   if (previous.thermalState === 'critical') {
     return { tone: 'info', message: 'Your phone is cooling. You can shoot again.' };

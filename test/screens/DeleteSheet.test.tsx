@@ -44,3 +44,11 @@ describe.each([
     expect(getStoredCaptures(services)).toEqual([]);
   });
 });
+
+it('says that keeping one photo removes only the rest of its burst', async () => {
+  await renderCaptureDetail({ frameCount: 3 });
+
+  await pressAndWait('button', /^Keep this photo/);
+
+  expect(screen.getByText(/^This removes the rest of this burst/)).toBeOnTheScreen();
+});

@@ -36,6 +36,15 @@ it('disables Export for a range without records', async () => {
   expect(screen.getByRole('button', { name: 'No records in these dates' })).toBeDisabled();
 });
 
+it('says that there is nothing to export before the first capture', async () => {
+  await renderCaptures([]);
+  await pressAndWait('tab', 'Settings');
+
+  await pressAndWait('button', /^Export/);
+
+  expect(screen.getByRole('button', { name: 'No captures to export yet' })).toBeDisabled();
+});
+
 it('exports the selection as JSON without file names', async () => {
   const { shareSheet } = await renderCaptures(PRESSES);
   await pressAndWait('button', 'Select');

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import TrapWatchingBar from '@/components/trap/TrapWatchingBar';
+import CameraActivityBar from '@/components/navigation/CameraActivityBar';
 import { AppearanceContext } from '@/components/ui/appearance';
 import Banner from '@/components/ui/Banner';
 import Group from '@/components/ui/Group';
@@ -33,7 +33,7 @@ export default function CaptureDetails({ view, onExpand }: CaptureDetailsProps):
   return (
     <Screen>
       <DetailHeader view={view} />
-      <TrapWatchingBar />
+      <CameraActivityBar />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: insets.bottom + 12 }}>
         <AppearanceContext value="dark">
           <View style={[tw`bg-gray-900`, { height: previewHeight }]}>

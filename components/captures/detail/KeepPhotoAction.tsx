@@ -22,6 +22,7 @@ export default function KeepPhotoAction({ view }: KeepPhotoActionProps): ReactNo
       <DeleteSheet
         isOpen={isConfirming}
         title="Keep only this photo?"
+        subject="the rest of this burst"
         options={[{ label: `Delete ${formatCount(otherKeys.length, 'other photo')}`, keys: otherKeys }]}
         onClose={() => setIsConfirming(false)}
       />

@@ -1,4 +1,4 @@
-import { formatCompensation, formatShutter, formatZoom } from '@/lib/format/cameraLabels';
+import { formatCompensation, formatShutter, formatZoom, roundShutterToThirdStop } from '@/lib/format/cameraLabels';
 import { formatBytes, formatDuration } from '@/lib/format/quantities';
 
 it.each([
@@ -14,4 +14,14 @@ it.each([
   [formatCompensation, -0, '0 EV'],
 ])('%p formats %d as %s', (formatValue, value, expectedText) => {
   expect(formatValue(value)).toBe(expectedText);
+});
+
+it.each([
+  [302, 320],
+  [39, 40],
+  [250, 250],
+  [47_000, 50_000],
+  [2, 2],
+])('rounds a shutter of 1/%d to 1/%d', (denominator, expectedDenominator) => {
+  expect(roundShutterToThirdStop(1 / denominator)).toBe(1 / expectedDenominator);
 });

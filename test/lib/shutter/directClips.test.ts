@@ -7,7 +7,7 @@ it('starts a clip at one tap and stops it at the next', async () => {
   const { tapShutter, shutter } = await createShutterFixture({ prerollOutput: 'clip', clipResolution: '720' });
 
   const completion = tapShutter();
-  expect(shutter.store.getState().recording).toEqual({ startedAtMs: Date.now() });
+  expect(shutter.store.getState().recording).toEqual({ startedAtMs: Date.now(), source: 'manual' });
   await jest.advanceTimersByTimeAsync(4000);
   await tapShutter();
 

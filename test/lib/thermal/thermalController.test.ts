@@ -81,9 +81,8 @@ it('tells the user of each change that affects capture', async () => {
 
   expect(notices.map((notice) => notice.message)).toEqual([
     'Your phone is getting hot. Using 1080p and 5 s before the press until it cools.',
-    'Your phone is too hot. Capture is paused until it cools.',
     'Your phone is cooling. You can shoot again.',
-    'Your phone has cooled. Back to full quality.',
+    'Your phone has cooled.',
   ]);
 });
 
