@@ -28,3 +28,18 @@ test('a tap inside the zone still focuses', async ({ page }) => {
   const zoneCenter = { x: expect.closeTo(0.515), y: expect.closeTo(0.495) };
   await expect.poll(() => page.evaluate(() => window.focusPoint)).toEqual(zoneCenter);
 });
+
+test('Until it leaves stops after the bird has left, and the empty perch is not tracked', async ({ page }) => {
+  await openTrapOnEmptyPerch(page, { clipResolution: '720' });
+  await drawZoneAroundPerch(page);
+  await page.getByRole('radio', { name: 'Until it leaves' }).click();
+  await armTrap(page);
+  await setSimulatorState(page, 'scene', { isBirdPresent: true });
+  await expect(page.getByRole('heading', { name: 'Recording' })).toBeVisible();
+
+  await setSimulatorState(page, 'scene', { isBirdPresent: false });
+
+  await waitForTrapStatus(page, 'Watching');
+  await expect(page.getByText(/^1 trigger/)).toBeVisible();
+  expect(await page.getByRole('img', { name: 'Tracked bird' }).count()).toBe(0);
+});

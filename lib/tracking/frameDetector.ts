@@ -7,6 +7,14 @@ import type { DetectorInput } from './analyzeTracking';
 
 const REPORTED_FAILURE_COUNT = 15;
 
+const SPANNING_FRACTION = 0.9;
+const MIN_SPANNING_CONFIDENCE = 0.7;
+
+/** On a smooth background, the model takes the eyepiece's disc or a trunk that crosses the whole crop for a bird. */
+function isBackground({ box, confidence }: Detection): boolean {
+  return Math.max(box.width, box.height) >= SPANNING_FRACTION && confidence < MIN_SPANNING_CONFIDENCE;
+}
+
 /** Returns the birds of one crop, in frame space. It never rejects. */
 export type FrameDetector = (input: DetectorInput) => Promise<Detection[]>;
 
@@ -15,7 +23,7 @@ export function createFrameDetector(detector: Detector, notifier: Notifier): Fra
   let consecutiveFailureCount = 0;
   return async ({ request, rgb }) => {
     try {
-      const detections = await detector.detect(rgb);
+      const detections = (await detector.detect(rgb)).filter((detection) => !isBackground(detection));
       consecutiveFailureCount = 0;
       return detections.map(({ box, confidence }) => ({
         box: mapRegionRectToFrame(rotateRect(box, invertRotation(request.rotation)), request.region),
