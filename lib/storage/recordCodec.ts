@@ -1,6 +1,6 @@
 import type { ZodType } from 'zod';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 /** Serializes a stored value as `{ schemaVersion, data }`. */
 export function encodeRecord(data: unknown): string {

@@ -15,7 +15,7 @@ import type { InferencePlan } from './inferencePlan';
 import { matchTemplate, type TemplateMatch } from './template/matchTemplate';
 import { learnFromDetection, sampleKeyframe, type Keyframe, type Template } from './template/template';
 
-/** The share of the previous frame's displacement that is expected again. Flight repeats it and shake does not. */
+/** The fraction of the previous frame's displacement that is expected again. Flight repeats it and shake does not. */
 const MOMENTUM = 0.5;
 const NO_DISPLACEMENT = { x: 0, y: 0 };
 
@@ -44,10 +44,10 @@ export type TrackingAnalysis = {
   answeredInferenceId: number;
 };
 
-type Follower = { target: TemplateTarget; template: Template; box: Rect; displacement: Point };
+type TemplateTracker = { target: TemplateTarget; template: Template; box: Rect; displacement: Point };
 
 export type TrackingAnalysisState = {
-  follower: Follower | null;
+  templateTracker: TemplateTracker | null;
   keyframe: Keyframe | null;
   motion: ZoneMotionState;
   answeredInferenceId: number;
@@ -55,7 +55,7 @@ export type TrackingAnalysisState = {
 
 export function createTrackingAnalysisState(): TrackingAnalysisState {
   'worklet';
-  return { follower: null, keyframe: null, motion: createZoneMotionState(), answeredInferenceId: 0 };
+  return { templateTracker: null, keyframe: null, motion: createZoneMotionState(), answeredInferenceId: 0 };
 }
 
 export function isSameTarget(first: TemplateTarget, second: TemplateTarget): boolean {
@@ -63,24 +63,27 @@ export function isSameTarget(first: TemplateTarget, second: TemplateTarget): boo
   return first.trackId === second.trackId && first.revision === second.revision;
 }
 
-function applyTarget(target: TemplateTarget, { follower, keyframe }: TrackingAnalysisState): Follower | null {
+function applyTarget(
+  target: TemplateTarget,
+  { templateTracker, keyframe }: TrackingAnalysisState,
+): TemplateTracker | null {
   'worklet';
-  if (follower !== null && isSameTarget(follower.target, target)) return follower;
-  const previous = follower?.target.trackId === target.trackId ? follower : null;
+  if (templateTracker !== null && isSameTarget(templateTracker.target, target)) return templateTracker;
+  const previous = templateTracker?.target.trackId === target.trackId ? templateTracker : null;
   let template = previous && previous.template;
   if (keyframe && target.keyframeBox) template = learnFromDetection(template, keyframe, target.keyframeBox);
   return template && { target, template, box: target.box, displacement: previous?.displacement ?? NO_DISPLACEMENT };
 }
 
-function advanceFollower(frame: CameraFrame, follower: Follower): TrackingAnalysis['match'] {
+function updateTemplateTracker(frame: CameraFrame, templateTracker: TemplateTracker): TrackingAnalysis['match'] {
   'worklet';
-  const { box, displacement, template } = follower;
+  const { box, displacement, template } = templateTracker;
   const expectedBox = translateRect(box, { x: displacement.x * MOMENTUM, y: displacement.y * MOMENTUM });
   const match = matchTemplate(frame, template, expectedBox) ?? { box, correlation: 0, template };
-  follower.box = match.box;
-  follower.template = match.template;
-  follower.displacement = computeCenterOffset(box, match.box);
-  return { target: follower.target, box: match.box, correlation: match.correlation };
+  templateTracker.box = match.box;
+  templateTracker.template = match.template;
+  templateTracker.displacement = computeCenterOffset(box, match.box);
+  return { target: templateTracker.target, box: match.box, correlation: match.correlation };
 }
 
 function sampleDetectorInput(
@@ -104,9 +107,9 @@ export function analyzeTracking(
 ): TrackingAnalysis {
   'worklet';
   // The target is applied first: its template comes from the keyframe that a new detector input replaces.
-  state.follower = request.target && applyTarget(request.target, state);
+  state.templateTracker = request.target && applyTarget(request.target, state);
   return {
-    match: state.follower && advanceFollower(frame, state.follower),
+    match: state.templateTracker && updateTemplateTracker(frame, state.templateTracker),
     motion: request.motion && analyzeZoneMotion(frame, request.motion, state.motion),
     detectorInput: request.inference && sampleDetectorInput(frame, request.inference, state),
     answeredInferenceId: state.answeredInferenceId,

@@ -11,7 +11,7 @@ const SELECTION_CROP_SCALES = [0.4, 0.22, 0.7, 0.12, 1];
 const ZONE_CROP_SHAPE = { scale: 1, maxAspectRatio: 1.5 };
 /** Motion that overlaps the examined area by less than this is new. */
 const SAME_MOTION_OVERLAP = 0.4;
-/** Wind never stops, so motion gives way to the sweep after this many crops. */
+/** Wind never stops, so motion yields to the sweep after this many crops. */
 const MAX_CONSECUTIVE_MOTION_CROPS = 4;
 
 /** Most birds are found in the first crops. Among the many later ones, a reed or a stump scores high now and then. */

@@ -24,7 +24,7 @@ const FRAME_TIME_TOLERANCE_MS = 5;
 const VIEW_CHANGE_FRACTION = 0.12;
 const MIN_MOTION_FRACTION = 0.006;
 
-/** An unverified track gives way only to a confident detection elsewhere. */
+/** An unverified track yields only to a confident detection elsewhere. */
 const MIN_REPLACING_CONFIDENCE = 0.5;
 const MAX_REPLACING_OVERLAP = 0.5;
 /** The longest time for which that search may keep the detector from the track. */

@@ -14,7 +14,7 @@ export function computeMeanSidePx(rect: Rect, frameSize: Size): number {
   return Math.sqrt(computeArea(rect) * computeArea(frameSize));
 }
 
-/** Returns the share of the smaller rect that the other covers. */
+/** Returns the fraction of the smaller rect that the other covers. */
 export function computeOverlap(first: Rect, second: Rect): number {
   return computeArea(intersectRects(first, second)) / Math.min(computeArea(first), computeArea(second));
 }
