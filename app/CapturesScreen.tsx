@@ -31,6 +31,8 @@ export default function CapturesScreen({ navigation, route }: CapturesScreenProp
   const isSelecting = selection !== null;
   const isFiltered = trapSessionId !== undefined;
   const hasRows = groupKeys.length > 0;
+  // A filtered list exports its whole session, including the rows beyond `rowLimit`.
+  const { data: sessionGroupKeys } = useGroupKeys({ limit: isFiltered ? Infinity : 0, trapSessionId });
 
   // The user may return with another filter, which would hide selected rows that Delete still removes.
   useEffect(() => navigation.addListener('blur', () => setSelection(null)), [navigation]);
@@ -69,7 +71,11 @@ export default function CapturesScreen({ navigation, route }: CapturesScreenProp
       {isSelecting && (
         <SelectionBar keys={selectedKeys} onExport={() => setIsExportOpen(true)} onDelete={() => setSelection(null)} />
       )}
-      <ExportSheet isOpen={isExportOpen} selection={selection ?? []} onClose={() => setIsExportOpen(false)} />
+      <ExportSheet
+        isOpen={isExportOpen}
+        selection={selection ?? sessionGroupKeys}
+        onClose={() => setIsExportOpen(false)}
+      />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { PERCHED_BIRD } from '@/test/support/perchScene';
 import { pressControl } from '@/test/support/renderApp';
+import { pressAndWait } from '@/test/support/renderCaptures';
 import { renderArmedTrap } from '@/test/support/renderTrap';
 
 it('shows movement without a bird on its meters', async () => {
@@ -48,4 +49,20 @@ it('leads from the summary to the captures', async () => {
   await pressControl('button', 'View captures');
 
   expect(screen.getByRole('tab', { name: 'Captures' })).toBeSelected();
+});
+
+it('offers only the records of the last session for export from its captures', async () => {
+  const { playScene } = await renderArmedTrap('Photos');
+  await playScene(1500, { bird: PERCHED_BIRD });
+  await pressControl('button', 'Disarm');
+  await pressControl('button', 'Done');
+  await pressControl('button', 'Arm');
+  await playScene(2000);
+  await playScene(1500, { bird: PERCHED_BIRD });
+  await pressControl('button', 'Disarm');
+  await pressAndWait('button', 'View captures');
+
+  await pressAndWait('button', 'Export records');
+
+  expect(screen.getByRole('button', { name: 'Export 5 records' })).toBeOnTheScreen();
 });
