@@ -43,7 +43,7 @@ export default function CameraStatusMessage(): ReactNode {
       <AppText role="heading" style={tw`text-center text-lg font-bold`}>
         {title}
       </AppText>
-      <AppText tone="secondary" style={tw`max-w-72 text-center text-sm`}>
+      <AppText tone="secondary" style={tw`max-w-64 text-center text-sm`}>
         {message}
       </AppText>
       <Button label="Retry" onPress={camera.restartSession} style={tw`mt-1.5 px-10`} />

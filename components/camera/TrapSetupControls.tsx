@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import TrapArmingPanel from '@/components/trap/TrapArmingPanel';
-import Chip from '@/components/ui/Chip';
+import AppText from '@/components/ui/AppText';
 import tw from '@/components/ui/tw';
 import { useCameraScreenState } from '@/hooks/useCameraScreenState';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -19,9 +19,11 @@ export default function TrapSetupControls(): ReactNode {
   const isCollapsed = useCameraScreenState((state) => state.isTrapPanelCollapsed);
 
   const instructionRow = (
-    <View style={tw`flex-row items-center justify-between pl-4 pr-1`}>
+    <View style={tw`flex-row items-center gap-3 pl-4 pr-5.5`}>
       <ModeSwitch />
-      <Chip tone="plain" label="Draw round the perch" />
+      <AppText tone="secondary" style={tw`flex-1 text-right text-caption font-semibold`}>
+        Draw round the perch
+      </AppText>
     </View>
   );
 

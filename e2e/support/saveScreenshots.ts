@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
 /** React Native text, other than icon glyphs. */
-const TEXT_SELECTOR = '.phone [dir="auto"]:not([style*="ionicons"])';
+const TEXT_SELECTOR = '[dir="auto"]:not([style*="ionicons"])';
 const LAYOUT_DELAY_MS = 450;
 
 /** Writes screenshots/PROJECT/NAME.png. The project's `textScale` stays applied for the rest of the scene. */
