@@ -8,8 +8,8 @@ export const BLOCK_MESSAGES: Record<BlockReason, string> = {
 
 /** The other reasons are ends that the user asked for, and need no message. */
 export const STOP_MESSAGES: Partial<Record<StopReason, string>> = {
-  thermalCritical: 'Recording stopped because your phone is too hot. The clip is saved.',
-  lowStorage: 'Recording stopped because storage is full. The clip is saved.',
+  thermalCritical: 'Too hot to keep recording. The clip is saved.',
+  lowStorage: 'No room to keep recording. The clip is saved.',
   background: 'Recording stopped when you left Eyering. The clip is saved.',
   cameraError: 'Recording was interrupted. The clip is saved up to that point.',
 };

@@ -10,7 +10,7 @@ const STOP_CASES = [
   {
     stopReason: 'thermalCritical',
     applyCondition: ({ deviceHealth }) => deviceHealth.setThermalState('critical'),
-    message: 'Recording stopped because your phone is too hot. The clip is saved.',
+    message: 'Too hot to keep recording. The clip is saved.',
   },
   {
     stopReason: 'lowStorage',
@@ -18,7 +18,7 @@ const STOP_CASES = [
       fileSystem.freeBytes = 99e6;
       freeSpace.refreshFreeSpace();
     },
-    message: 'Recording stopped because storage is full. The clip is saved.',
+    message: 'No room to keep recording. The clip is saved.',
   },
   {
     stopReason: 'cameraError',
