@@ -39,6 +39,7 @@ module.exports = defineConfig([
     // An absolute path, because dev/ has a package.json but no node_modules of its own.
     settings: { 'import/external-module-folders': [`${__dirname}/node_modules`], 'import/internal-regex': '^@/' },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

@@ -31,11 +31,13 @@ export default function BlankScreen(): ReactNode {
   useDimmedDisplay();
 
   function describeStatus(): { text: string; color: string } {
-    if (clipStartMs !== null)
+    if (clipStartMs !== null) {
       return { text: `Recording ${formatDuration(currentTimeMs - clipStartMs)}`, color: 'red-800' };
+    }
     if (isBlocked) return { text: 'Capture stopped', color: 'amber-700' };
-    if (triggerCount !== undefined)
+    if (triggerCount !== undefined) {
       return { text: `Watching · ${formatCount(triggerCount, 'trigger')}`, color: 'emerald-800' };
+    }
     return { text: 'Camera ready', color: 'gray-600' };
   }
 

@@ -19,10 +19,12 @@ export default function CameraBanner(): ReactNode {
 
   function selectBanner(): ComponentProps<typeof Banner> | null {
     const action = { label: 'Captures', onPress: () => navigation.popTo('Tabs', { screen: 'Captures' }) };
-    if (isTooHot)
+    if (isTooHot) {
       return { icon: 'thermometer', message: 'Your phone is too hot to capture. Shade it and let it cool.' };
-    if (freeSpaceLevel === 'full')
+    }
+    if (freeSpaceLevel === 'full') {
       return { icon: 'server', message: 'Storage is full. Free some space to capture.', action };
+    }
     if (freeSpaceLevel === 'low') return { icon: 'server', message: 'Under 500 MB of space left.', action };
     return null;
   }

@@ -15,8 +15,9 @@ export default function ExposureButton(): ReactNode {
   const lacksManualExposure = useCameraState((state) => state.capabilities?.sensorLimits === null);
 
   function toggleSlider(): void {
-    if (!isSliderOpen && lacksManualExposure)
+    if (!isSliderOpen && lacksManualExposure) {
       notifier.showNotice('info', 'Your phone sets the shutter and ISO on this lens.');
+    }
     cameraScreen.setState({ openSlider: isSliderOpen ? null : 'exposure' });
   }
 

@@ -9,7 +9,7 @@ import { dragZone } from '@/lib/trap/editZone';
 /** A shorter movement is left to the preview's tap gesture, which focuses. */
 const MIN_DRAG_DISTANCE = 16;
 /** Half of a corner's touch target, in points. */
-const CORNER_REACH = 28;
+const CORNER_TOLERANCE = 28;
 
 /** Edits `shownZone` on the UI thread, and calls `onCommit` when the finger lifts. */
 export function useZoneGesture(
@@ -19,7 +19,7 @@ export function useZoneGesture(
 ): { gesture: PanGesture; shownZone: SharedValue<Rect | null> } {
   const shownZone = useSharedValue(zone);
   const start = useSharedValue<Point>({ x: 0, y: 0 });
-  const cornerReach = { width: CORNER_REACH / width, height: CORNER_REACH / height };
+  const cornerTolerance = { width: CORNER_TOLERANCE / width, height: CORNER_TOLERANCE / height };
 
   useEffect(() => shownZone.set(zone), [shownZone, zone]);
 
@@ -28,11 +28,13 @@ export function useZoneGesture(
     .minDistance(MIN_DRAG_DISTANCE)
     .maxPointers(1)
     .onBegin(({ x, y }) => start.set({ x: x / width, y: y / height }))
-    .onUpdate(({ x, y }) => shownZone.set(dragZone(zone, start.get(), { x: x / width, y: y / height }, cornerReach)))
+    .onUpdate(({ x, y }) =>
+      shownZone.set(dragZone(zone, start.get(), { x: x / width, y: y / height }, cornerTolerance)),
+    )
     .onEnd(({ x, y }, isCompleted) => {
       // A second finger cancels the drag, because it starts a pinch.
       if (!isCompleted) return shownZone.set(zone);
-      scheduleOnRN(onCommit, dragZone(zone, start.get(), { x: x / width, y: y / height }, cornerReach));
+      scheduleOnRN(onCommit, dragZone(zone, start.get(), { x: x / width, y: y / height }, cornerTolerance));
     });
 
   return { gesture, shownZone };

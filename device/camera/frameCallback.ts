@@ -3,6 +3,7 @@ import { scheduleOnRN, type Synchronizable } from 'react-native-worklets';
 
 import { analyzeFrame, createAnalysisState, type AnalysisRequest, type FrameAnalysis } from '@/lib/frames/analyzeFrame';
 import type { Size } from '@/lib/geometry/rect';
+import type { ZoneMotionState } from '@/lib/trap/analyzeZoneMotion';
 import type { FrameSampler } from '@/modules/frame-sampler';
 
 import { wrapNativeFrame } from './cameraFrame';
@@ -17,10 +18,17 @@ export type FrameCallbackOptions = {
   onError: (message: string) => void;
 };
 
+declare global {
+  /** Outlasts a session in the frame runtime, so that a restart does not learn a perched bird as background. */
+  var zoneMotionState: ZoneMotionState | undefined;
+}
+
 /** Runs on the frame thread, so that the analysis state lives in that runtime. */
 export function createFrameCallback(options: FrameCallbackOptions): (frame: Frame) => boolean {
   'worklet';
   const state = createAnalysisState();
+  globalThis.zoneMotionState ??= state.zoneMotion;
+  state.zoneMotion = globalThis.zoneMotionState;
   let isFirstFrame = true;
 
   return (frame) => {

@@ -18,7 +18,7 @@ const CLIP_FRAME_SIZE = { width: 1080, height: 1920 };
 
 export type FrameStream = {
   output: CameraFrameOutput;
-  /** Analyzes later frames with a new `AnalysisState`. Resolves with the portrait size of the first. */
+  /** Analyzes the frames of a new session. Resolves with the portrait size of the first. */
   startAnalysis: () => Promise<Size>;
 };
 

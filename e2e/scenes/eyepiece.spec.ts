@@ -11,8 +11,9 @@ test('peaking, low light and the eyepiece circle', async ({ page }) => {
 
   await setSimulatorState(page, 'scene', { lightEv: -7.5 });
   await expect(page.getByText(/^Low light/)).toBeVisible();
-  for (const name of ['Detect birds', 'Focus peaking', 'Manual focus'])
+  for (const name of ['Detect birds', 'Focus peaking', 'Manual focus']) {
     await page.getByRole('switch', { name }).click();
+  }
   await saveScreenshots(page, 'camera-peaking-low-light');
 
   await page.getByRole('switch', { name: 'Focus peaking' }).click();

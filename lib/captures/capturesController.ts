@@ -59,10 +59,10 @@ export function createCapturesController(dependencies: Dependencies): CapturesCo
   }
 
   async function saveNote(groupKey: GroupKey, note: string): Promise<void> {
-    if (note.length > MAX_NOTE_LENGTH) {
-      throw new Error(`note length must be at most ${MAX_NOTE_LENGTH}, received ${note.length}`);
-    }
     try {
+      if (note.length > MAX_NOTE_LENGTH) {
+        throw new Error(`note length must be at most ${MAX_NOTE_LENGTH}, received ${note.length}`);
+      }
       await updateGroup(groupKey, { note });
       unsavedNotes.delete(groupKey);
     } catch (error) {

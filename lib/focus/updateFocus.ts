@@ -67,8 +67,9 @@ export function updateFocus(
   if (previous.trackedAtMs === null || timestampMs - previous.trackedAtMs <= HOLD_TIMEOUT_MS) {
     return { autofocus, effect: null };
   }
-  if (restPoint === null)
+  if (restPoint === null) {
     return { autofocus: { ...autofocus, trackedAtMs: null, isHeld: true }, effect: { type: 'hold' } };
+  }
   return {
     autofocus: { ...autofocus, trackedAtMs: null, point: restPoint, nextRequestAtMs },
     effect: { type: 'focus', point: restPoint },

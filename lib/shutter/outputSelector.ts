@@ -35,7 +35,7 @@ export type OutputSelectorDependencies = {
   notifier: Notifier;
 };
 
-/** Keeps the camera's output in line with the settings, the thermal limits and the captures in progress. */
+/** Derives the camera's output from the settings, the thermal limits and the captures in progress. */
 export function createOutputSelector(dependencies: OutputSelectorDependencies): OutputSelector {
   const { appLifecycle, camera, settings, permissions, thermal, notifier } = dependencies;
   const store = createStore<{ output: CameraOutput; prerollStatus: PrerollStatus }>(() => ({

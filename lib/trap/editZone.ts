@@ -33,8 +33,8 @@ function createZoneFromCorners(anchor: Point, corner: Point): Rect {
   return createZone(center, { width: Math.abs(x - anchor.x), height: Math.abs(y - anchor.y) });
 }
 
-/** A drag from within `cornerReach` of a corner resizes `zone`, one from inside moves it, and any other draws anew. */
-export function dragZone(zone: Rect | null, start: Point, end: Point, cornerReach: Size): Rect {
+/** A drag from within `cornerTolerance` of a corner resizes `zone`, one from inside moves it, and any other draws anew. */
+export function dragZone(zone: Rect | null, start: Point, end: Point, cornerTolerance: Size): Rect {
   'worklet';
   if (zone === null) return createZoneFromCorners(start, end);
 
@@ -45,7 +45,7 @@ export function dragZone(zone: Rect | null, start: Point, end: Point, cornerReac
     y: start.y < center.y ? zone.y : zone.y + zone.height,
   };
   const isNearCorner =
-    Math.abs(start.x - corner.x) <= cornerReach.width && Math.abs(start.y - corner.y) <= cornerReach.height;
+    Math.abs(start.x - corner.x) <= cornerTolerance.width && Math.abs(start.y - corner.y) <= cornerTolerance.height;
   // The corners of a small zone reach across all of it, so its middle is reserved for moving.
   const middle = createCenteredRect(center, { width: zone.width / 2, height: zone.height / 2 });
   if (isNearCorner && !containsPoint(middle, start)) {

@@ -91,7 +91,7 @@ export function createTrapController(dependencies: TrapDependencies): TrapContro
     return camera.store.getState().status === 'interrupted' ? 'cameraInterrupted' : null;
   }
 
-  /** Brings the zone and the running session in line with the camera, the shutter and the app's lifecycle. */
+  /** Reconciles the zone and the running session with the camera, the shutter and the app's lifecycle. */
   function reconcileSession(): void {
     applyZone();
     const stopReason = getStopReason();
@@ -176,7 +176,7 @@ export function createTrapController(dependencies: TrapDependencies): TrapContro
     },
     armTrap,
     disarmTrap: () => runner?.dispatchEvent({ type: 'stop', reason: 'disarm' }),
-    dismissSummary: () => store.setState({ endedSession: null }),
+    dismissSummary: () => store.setState({ isSummaryOpen: false }),
     pauseForPlayback,
     addObservationListener: zoneMonitor.addObservationListener,
   };

@@ -16,7 +16,7 @@ type ArmedPhase = {
   /** Set after a cooldown, until the foreground that was left in the zone moves or clears. */
   requiresMovement: boolean;
   firstMotionMs: number | null;
-  subject: { firstSeenMs: number; lastSeenMs: number } | null;
+  subject: { firstDetectedMs: number; lastDetectedMs: number } | null;
 };
 type CapturingPhase = { name: 'capturing'; lastOccupiedMs: number; isStopRequested: boolean };
 /** `endsAtMs` is set by the first frame after the capture, since all times are on the frame clock. */
@@ -47,15 +47,15 @@ function updateArmed(phase: ArmedPhase, observation: ZoneObservation): Transitio
   if (phase.requiresMovement && hasForeground && !isMoving) return { phase };
 
   if (!hasSubject) {
-    const isWithinGap = phase.subject !== null && timestampMs - phase.subject.lastSeenMs <= MAX_SUBJECT_GAP_MS;
+    const isWithinGap = phase.subject !== null && timestampMs - phase.subject.lastDetectedMs <= MAX_SUBJECT_GAP_MS;
     if (isWithinGap) return { phase };
     return { phase: { ...ARMED_PHASE, firstMotionMs: hasForeground ? (phase.firstMotionMs ?? timestampMs) : null } };
   }
 
   const firstMotionMs = phase.firstMotionMs ?? timestampMs;
-  const firstSeenMs = phase.subject?.firstSeenMs ?? timestampMs;
-  if (timestampMs - firstSeenMs < TRIGGER_PERSISTENCE_MS) {
-    return { phase: { ...ARMED_PHASE, firstMotionMs, subject: { firstSeenMs, lastSeenMs: timestampMs } } };
+  const firstDetectedMs = phase.subject?.firstDetectedMs ?? timestampMs;
+  if (timestampMs - firstDetectedMs < TRIGGER_PERSISTENCE_MS) {
+    return { phase: { ...ARMED_PHASE, firstMotionMs, subject: { firstDetectedMs, lastDetectedMs: timestampMs } } };
   }
   return {
     phase: { name: 'capturing', lastOccupiedMs: timestampMs, isStopRequested: false },

@@ -1,6 +1,6 @@
 import { createRange, readClipPackets } from '@/test/support/readClipPackets';
 import { advanceTime, pressControl, renderApp } from '@/test/support/renderApp';
-import { getStoredCaptures } from '@/test/support/renderCaptures';
+import { getStoredCaptures } from '@/test/support/storedRecords';
 
 it('saves an 8 s clip that starts 5 s before a press at 10 s', async () => {
   const services = await renderApp({ settings: { prerollSeconds: 5 } });

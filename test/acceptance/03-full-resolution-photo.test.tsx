@@ -1,6 +1,6 @@
 import { SENSOR_SIZE } from '@/test/fakes/fakeCamera';
 import { pressControl, renderApp } from '@/test/support/renderApp';
-import { getStoredCaptures } from '@/test/support/renderCaptures';
+import { getStoredCaptures } from '@/test/support/storedRecords';
 
 it('saves one photo at full sensor resolution when Before I press is none', async () => {
   const services = await renderApp({ settings: { prerollSeconds: 0, prerollOutput: 'photos' } });

@@ -1,5 +1,6 @@
 import { renderApp } from '@/test/support/renderApp';
-import { getStoredCaptures, pressAndWait } from '@/test/support/renderCaptures';
+import { pressAndWait } from '@/test/support/renderCaptures';
+import { getStoredCaptures } from '@/test/support/storedRecords';
 
 it.each(['applied', 'skipped'])(
   'saves a library copy and keeps the original when correction is %s',

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressControl, renderApp } from '@/test/support/renderApp';
-import { getStoredCaptures } from '@/test/support/renderCaptures';
+import { getStoredCaptures } from '@/test/support/storedRecords';
 
 it('keeps the tele lens while the user zooms from 1x to 5x', async () => {
   const services = await renderApp();

@@ -1,5 +1,6 @@
 import { renderApp } from '@/test/support/renderApp';
-import { getStoredCaptures, pressAndWait } from '@/test/support/renderCaptures';
+import { pressAndWait } from '@/test/support/renderCaptures';
+import { getStoredCaptures } from '@/test/support/storedRecords';
 
 it('stores coordinates on the 200 m grid, with precisionM 200', async () => {
   const services = await renderApp({ settings: { precisionM: 200 } });

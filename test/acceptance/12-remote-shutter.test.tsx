@@ -1,6 +1,6 @@
 import { pressRemoteKey } from '@/test/support/pressRemoteKey';
 import { pressControl, renderApp } from '@/test/support/renderApp';
-import { getStoredCaptures } from '@/test/support/renderCaptures';
+import { getStoredCaptures } from '@/test/support/storedRecords';
 
 it('captures nothing for a remote press until Remote shutter is turned on, and then captures once', async () => {
   const services = await renderApp();

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime, pressControl, renderApp } from '@/test/support/renderApp';
-import { getStoredCaptures } from '@/test/support/renderCaptures';
+import { getStoredCaptures } from '@/test/support/storedRecords';
 
 async function performGesture(testId, events) {
   await act(async () => fireGestureHandler(getByGestureTestId(testId), events));

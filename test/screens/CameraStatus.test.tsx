@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressControl, renderApp, renderWithServices } from '@/test/support/renderApp';
-import { getStoredCaptures } from '@/test/support/renderCaptures';
+import { getStoredCaptures } from '@/test/support/storedRecords';
 
 beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
 

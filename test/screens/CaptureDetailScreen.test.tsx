@@ -4,13 +4,8 @@ import { Platform } from 'react-native';
 import { createScriptedImageProcessor } from '@/test/fakes/scriptedImageProcessor';
 import { createPendingPromise } from '@/test/support/createCapturesFixture';
 import { renderApp } from '@/test/support/renderApp';
-import {
-  getStoredCaptures,
-  pressAndWait,
-  renderCaptureDetail,
-  renderCaptures,
-  waitForQueries,
-} from '@/test/support/renderCaptures';
+import { pressAndWait, renderCaptureDetail, renderCaptures, waitForQueries } from '@/test/support/renderCaptures';
+import { getStoredCaptures } from '@/test/support/storedRecords';
 
 const CLIP = { extension: 'mp4', details: { durationMs: 23_000 } };
 

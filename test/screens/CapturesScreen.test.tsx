@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
-import { getStoredCaptures, pressAndWait, renderCaptures } from '@/test/support/renderCaptures';
+import { pressAndWait, renderCaptures } from '@/test/support/renderCaptures';
+import { getStoredCaptures } from '@/test/support/storedRecords';
 
 const TODAY_MS = dayjs().startOf('day').add(1, 'minute').valueOf();
 const YESTERDAY_MS = TODAY_MS - 3_600_000;

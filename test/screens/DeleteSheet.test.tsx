@@ -1,12 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  getStoredCaptures,
-  pressAndWait,
-  renderCaptureDetail,
-  renderCaptures,
-  waitForQueries,
-} from '@/test/support/renderCaptures';
+import { pressAndWait, renderCaptureDetail, renderCaptures, waitForQueries } from '@/test/support/renderCaptures';
+import { getStoredCaptures } from '@/test/support/storedRecords';
 
 const SHEET_TEXT = /copies in your photo library remain/;
 

@@ -3,13 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { advanceTime } from '@/test/support/renderApp';
-import {
-  getStoredCaptures,
-  pressAndWait,
-  renderCaptureDetail,
-  typeNote,
-  waitForQueries,
-} from '@/test/support/renderCaptures';
+import { pressAndWait, renderCaptureDetail, typeNote, waitForQueries } from '@/test/support/renderCaptures';
+import { getStoredCaptures } from '@/test/support/storedRecords';
 
 it.each([
   ['Save note is pressed', () => pressAndWait('button', 'Save note')],

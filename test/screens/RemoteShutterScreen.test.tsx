@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import tw from '@/components/ui/tw';
 import { pressRemoteKey } from '@/test/support/pressRemoteKey';
 import { advanceTime, pressControl, renderApp } from '@/test/support/renderApp';
-import { getStoredCaptures, renderCaptureDetail, typeNote } from '@/test/support/renderCaptures';
+import { renderCaptureDetail, typeNote } from '@/test/support/renderCaptures';
+import { getStoredCaptures } from '@/test/support/storedRecords';
 
 const REMOTE_ENABLED = { settings: { remoteEnabled: true } };
 

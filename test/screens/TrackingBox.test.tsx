@@ -23,12 +23,12 @@ async function renderTrackedBird() {
     settings: { eyepieceCircle: { wide: { cx: 0.5, cy: 0.5, r: 0.5 } } },
     capabilities: { sensorLimits: null },
   });
-  const wrapper = ({ children }) => (
+  const RenderProfiler = ({ children }) => (
     <Profiler id="app" onRender={onRender}>
       {children}
     </Profiler>
   );
-  await renderWithServices(services, { wrapper });
+  await renderWithServices(services, { wrapper: RenderProfiler });
 
   async function playFrames(durationMs) {
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FRAME_INTERVAL_MS) {

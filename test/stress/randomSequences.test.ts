@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { getStoredCaptures, getStoredSessions } from '@/test/support/storedRecords';
+
 import { faultSequenceArbitrary, userSequenceArbitrary } from './actions';
 import { runSequence } from './runSequence';
 
@@ -7,12 +9,8 @@ const SEQUENCE_COUNT = Number(process.env.STRESS_SEQUENCES ?? 150);
 const SEED = Number(process.env.STRESS_SEED ?? 1);
 const TIMEOUT_MS = 60_000 + SEQUENCE_COUNT * 1000;
 
-function readRecords({ values }, keyPrefix) {
-  return [...values].filter(([key]) => key.startsWith(keyPrefix)).map(([, text]) => JSON.parse(text).data);
-}
-
 function expectNoLostCapture({ storage, requests }) {
-  const records = readRecords(storage, 'capture:');
+  const records = getStoredCaptures({ keyValueStore: storage });
   const acknowledgedIds = requests.flatMap(({ captures }) => captures ?? []).map((capture) => capture.id);
   expect(records.map((record) => record.id)).toEqual(expect.arrayContaining(acknowledgedIds));
   expect(records.filter((record) => !storage.files.has(`media/${record.mediaPath}`))).toEqual([]);
@@ -25,7 +23,7 @@ function expectNothingOpen({ storage, lastProcess }) {
   expect(runtime.camera.store.getState().status).toBe('off');
   expect(services.videoRecorder.isRecording()).toBe(false);
   expect(services.packetEncoder.isEncoding()).toBe(false);
-  expect(readRecords(storage, 'trapSession:').filter((session) => session.endedAt === null)).toEqual([]);
+  expect(getStoredSessions({ keyValueStore: storage }).filter((session) => session.endedAt === null)).toEqual([]);
 }
 
 function expectNoSilentFailure({ lastProcess }) {

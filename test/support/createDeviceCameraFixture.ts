@@ -1,4 +1,3 @@
-
 import { createMemoryFileSystem } from '@/dev/fakes/memoryFileSystem';
 import { createDeviceCamera } from '@/device/camera/createDeviceCamera';
 import { FRAME_INTERVAL_MS } from '@/test/fakes/phone/fakeNativeSession';

@@ -1,9 +1,9 @@
 import { createNotifier } from '@/lib/notices/notifier';
 import { createRuntime } from '@/stores/createRuntime';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
-import { createScriptedDetector } from '@/test/fakes/scriptedDetector';
 
 import { createPerchFrame, PERCH_ZONE } from './perchScene';
+import { getStoredCaptures, getStoredSessions } from './storedRecords';
 
 const FRAME_INTERVAL_MS = 100;
 const CIRCLE = { cx: 0.5, cy: 0.5, r: 0.48 };
@@ -14,23 +14,16 @@ export function createTrapServices({ settings, ...options } = {}) {
     ...options,
     settings: { fringeCorrection: false, eyepieceCircle: { wide: CIRCLE }, ...settings },
   });
-  const detector = createScriptedDetector(services.frameSource);
   const { getTimestampMs } = services.packetEncoder;
-  const readRecords = (keyPrefix) =>
-    [...services.keyValueStore.values]
-      .filter(([key]) => key.startsWith(keyPrefix))
-      .map(([, text]) => JSON.parse(text).data);
 
   return {
     ...services,
-    detector,
-    loadDetector: async () => detector,
-    readSessions: () => readRecords('trapSession:'),
-    readCaptures: () => readRecords('capture:'),
+    readSessions: () => getStoredSessions(services),
+    readCaptures: () => getStoredCaptures(services),
     /** Runs the production frame analysis on a `createPerchFrame` scene. */
     async playScene(durationMs, { isDetectable = true, ...scene } = {}) {
       const frame = createPerchFrame(scene);
-      detector.setBirds(scene.bird && isDetectable ? [{ box: scene.bird }] : []);
+      services.detector.setBirds(scene.bird && isDetectable ? [{ box: scene.bird }] : []);
       for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FRAME_INTERVAL_MS) {
         services.fakeCamera.emitFrame({ ...frame, timestampMs: getTimestampMs() });
         await jest.advanceTimersByTimeAsync(FRAME_INTERVAL_MS);

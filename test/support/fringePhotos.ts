@@ -40,8 +40,8 @@ export function getPixel({ pixels, width }, x, y) {
   return [...pixels.subarray(3 * (y * width + x), 3 * (y * width + x + 1))];
 }
 
-/** Returns the share of the edge chroma error of `fringedBytes` that is absent from `correctedBytes`. */
-export async function computeRemovedErrorShare(clean, fringedBytes, correctedBytes) {
+/** Returns the fraction of the edge chroma error of `fringedBytes` that is absent from `correctedBytes`. */
+export async function computeRemovedErrorFraction(clean, fringedBytes, correctedBytes) {
   const edgeOffsets = listEdgeOffsets(clean);
   const measureError = async (bytes) => computeEdgeChromaError(await decodeRgbImage(bytes), clean, edgeOffsets);
   return 1 - (await measureError(correctedBytes)) / (await measureError(fringedBytes));

@@ -22,8 +22,9 @@ export function injectStorageFault({ keyValueStore, fileSystem }, faultType, fau
       if (operationCount++ !== faultIndex) return runOperation(...parameters);
       fault.wasReached = true;
       if (faultType === 'failure') throw new Error(`injected ${methodName} failure`);
-      if (faultType === 'partialWrite' && BATCH_METHODS.includes(methodName))
+      if (faultType === 'partialWrite' && BATCH_METHODS.includes(methodName)) {
         await runOperation(parameters[0].slice(0, 1));
+      }
       return createPendingPromise();
     };
   }

@@ -36,8 +36,9 @@ function drawScene({ bird = null, birdColors = ['#b8622a', '#20242c'], brightnes
     });
   }
   const image = context.getImageData(0, 0, FRAME_SIZE.width, FRAME_SIZE.height);
-  if (brightness !== 1)
+  if (brightness !== 1) {
     image.data.set(image.data.map((value, index) => (index % 4 === 3 ? value : value * brightness)));
+  }
   context.putImageData(image, 0, 0);
   return canvas;
 }

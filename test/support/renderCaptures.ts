@@ -43,9 +43,3 @@ export async function typeNote(note) {
   await pressAndWait('button', /^(Add a note|Note)/);
   fireEvent.changeText(screen.getByLabelText('Note text'), note);
 }
-
-/** Reads the records straight from storage, oldest first. */
-export function getStoredCaptures({ keyValueStore }) {
-  const storageKeys = [...keyValueStore.values.keys()].filter((key) => key.startsWith('capture:'));
-  return storageKeys.sort().map((key) => JSON.parse(keyValueStore.values.get(key)).data);
-}

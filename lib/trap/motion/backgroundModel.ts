@@ -9,7 +9,7 @@ const NOISE_TOLERANCE = 5;
 const BRIGHTNESS_TOLERANCE_RATIO = 0.05;
 const CONTRAST_TOLERANCE_RATIO = 0.2;
 const DEVIATION_TOLERANCE_RATIO = 3;
-/** Until the wind has been measured, each edge is assumed to sway by this share of its contrast. */
+/** Until the wind has been measured, each edge is assumed to sway by this fraction of its contrast. */
 const INITIAL_DEVIATION_RATIO = 0.1;
 
 /** From this value up, part of a cell may be clipped, so the scene may be brighter than it reads. */

@@ -5,7 +5,7 @@ import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 import sharp from 'sharp';
 
 import { createDeviceImageProcessor } from '@/device/imaging/deviceImageProcessor';
-import { computeRemovedErrorShare, createCleanPhoto, encodeFringedJpeg } from '@/test/support/fringePhotos';
+import { computeRemovedErrorFraction, createCleanPhoto, encodeFringedJpeg } from '@/test/support/fringePhotos';
 import { loadSerializedWorklet } from '@/test/support/loadSerializedWorklet';
 
 jest.mock('expo-image-manipulator', () => ({
@@ -49,7 +49,7 @@ describe('after one correction', () => {
     );
     const imageProcessor = createDeviceImageProcessor({ getUri: (path) => `file:///${path}` });
     const correctedBytes = await imageProcessor.removeFringes('media/photo.jpg', fringedBytes);
-    removedErrorShare = await computeRemovedErrorShare(clean, fringedBytes, correctedBytes);
+    removedErrorShare = await computeRemovedErrorFraction(clean, fringedBytes, correctedBytes);
   });
 
   it('the serialized worklets have removed the fringes in an empty context', () => {

@@ -3,7 +3,7 @@ import { addAberration } from '@/scripts/benchmarks/fringe/addAberration';
 import { computeChromaRetention } from '@/scripts/benchmarks/fringe/metrics';
 import { decodeRgbImage, encodeCameraJpeg } from '@/scripts/benchmarks/fringe/rgbImage';
 import {
-  computeRemovedErrorShare,
+  computeRemovedErrorFraction,
   createRgbImage,
   encodeFringedJpeg,
   getPixel,
@@ -19,7 +19,7 @@ function addVignette(image) {
 
 async function measureCorrection(clean) {
   const fringedBytes = await encodeFringedJpeg(clean);
-  return computeRemovedErrorShare(clean, fringedBytes, await correctJpegBytes(fringedBytes));
+  return computeRemovedErrorFraction(clean, fringedBytes, await correctJpegBytes(fringedBytes));
 }
 
 it('removes most of the fringe of an off-centre scope', async () => {

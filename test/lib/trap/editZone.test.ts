@@ -2,7 +2,7 @@ import { adjustZone, dragZone } from '@/lib/trap/editZone';
 
 const ZONE = { x: 0.2, y: 0.2, width: 0.4, height: 0.4 };
 const SMALL_ZONE = { x: 0.2, y: 0.2, width: 0.1, height: 0.1 };
-const CORNER_REACH = { width: 0.07, height: 0.07 };
+const CORNER_TOLERANCE = { width: 0.07, height: 0.07 };
 
 function listRoundedValues({ x, y, width, height }) {
   return [x, y, width, height].map((value) => Number(value.toFixed(3)));
@@ -18,7 +18,7 @@ it.each([
   ['resizes from near a corner without a jump', ZONE, [0.63, 0.18], [0.73, 0.08], [0.2, 0.1, 0.5, 0.5]],
   ['moves a small zone from its middle', SMALL_ZONE, [0.25, 0.25], [0.55, 0.25], [0.5, 0.2, 0.1, 0.1]],
 ])('%s', (_, zone, [startX, startY], [endX, endY], expected) => {
-  const result = dragZone(zone, { x: startX, y: startY }, { x: endX, y: endY }, CORNER_REACH);
+  const result = dragZone(zone, { x: startX, y: startY }, { x: endX, y: endY }, CORNER_TOLERANCE);
 
   expect(listRoundedValues(result)).toEqual(expected);
 });
