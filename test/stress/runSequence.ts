@@ -3,8 +3,10 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 import { startAppProcess } from './appProcess';
 
 const FRAME_INTERVAL_MS = 100;
-/** Longer than the longest capture that ends by itself after the last action. */
-const SETTLE_DURATION_MS = 12_000;
+/** Without pre-roll the recorder takes clips one at a time, so 30 presses can queue 30 clips of 3 s. */
+const SAVE_TIMEOUT_S = 100;
+/** Covers a watch command that is still in transit, and the camera's stop. */
+const SETTLE_DURATION_MS = 5000;
 const ZONE = { x: 0.3, y: 0.35, width: 0.4, height: 0.3 };
 const BIRD_MOTION = { foregroundFraction: 0.3, movingFraction: 0.3, bounds: ZONE };
 const NO_MOTION = { foregroundFraction: 0, movingFraction: 0, bounds: null };
@@ -82,6 +84,8 @@ export async function runSequence(actions) {
   handlers.disarmTrap();
   void app.runtime.shutter.stopRecording('user');
   setCameraTabVisible(false);
+  const isSaving = () => app.runtime.shutter.store.getState().pendingSaveCount > 0;
+  for (let elapsedS = 0; elapsedS < SAVE_TIMEOUT_S && isSaving(); elapsedS++) await advanceTime(1000);
   await advanceTime(SETTLE_DURATION_MS);
   await restartApp();
   return { storage, requests, lastProcess };
